@@ -1,0 +1,3 @@
+import { runExpo } from './expo';
+
+void runExpo('start', 'dev', '--localhost', '--port', process.env.PORT ?? '8081');
