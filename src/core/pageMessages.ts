@@ -35,6 +35,8 @@ export type ToPage =
   | { type: 'findStep'; step: 1 | -1 }
   /** The answer to `imageTap`; null when the image could not be fetched. */
   | { type: 'image'; url: string; dataUri: string | null }
+  /** Zooms in or out by one step, for those who cannot pinch. */
+  | { type: 'zoom'; step: 1 | -1 }
   | { type: 'print'; job: number; title: string; cssMargins: boolean }
   | { type: 'cancelPrint'; job: number };
 
