@@ -42,6 +42,12 @@ export const documentSchema = v.object({
   diagramCount: v.number(),
   /** The source line at the top of the screen when the Reader was left. */
   readingLine: v.optional(v.number()),
+  /** The pending-write mark: what is being written to the original, until it is known whole. */
+  pendingHash: v.optional(hash),
+  /** Where the same file last came from, when that was not `originalUri`. */
+  lastUri: v.optional(v.string()),
+  /** The person was told that changes are saved in the app's copy. */
+  copyNoted: v.optional(v.boolean()),
 });
 export type DocumentRecord = Readonly<v.InferOutput<typeof documentSchema>>;
 
@@ -61,6 +67,8 @@ export const grantSchema = v.object({
   lastListedAt: v.nullable(time),
   /** Files deleted from the library, which a listing must not bring back. */
   deletedUris: v.array(v.string()),
+  /** By URI, the size of each file that was refused. It is read again once that changes. */
+  refusedSizes: v.optional(v.record(v.string(), v.nullable(v.number()))),
 });
 export type FolderGrant = Readonly<v.InferOutput<typeof grantSchema>>;
 
