@@ -2,6 +2,8 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { licensesModule } from './licenses';
+
 const FOLDER = join(__dirname, '../src/generated');
 
 /** An unchanged module is left alone, so that a running Metro does not reload. */
@@ -12,7 +14,7 @@ async function writeModule(name: string, source: string): Promise<void> {
 }
 
 async function generate(): Promise<void> {
-  const modules: Record<string, string> = {};
+  const modules: Record<string, string> = { licenses: licensesModule() };
   await mkdir(FOLDER, { recursive: true });
   await Promise.all(Object.entries(modules).map(([name, source]) => writeModule(name, source)));
 }
