@@ -2,12 +2,25 @@ import type { InitializeConfig } from 'mermaid';
 
 import { schemes, type Scheme } from '@/theme/tokens';
 
-import { paint } from './paint';
+import { contrast, isColor, paint } from './paint';
 
 const FONT = 'Inter, sans-serif';
 
+/** Mermaid's sizes suit a desktop. Less empty space leaves larger labels on a phone. */
+const COMPACT: InitializeConfig = {
+  flowchart: { nodeSpacing: 30, rankSpacing: 36, minNodeWidth: 64, wrappingWidth: 160 },
+  sequence: { width: 96, height: 44, actorMargin: 24, diagramMarginX: 24 },
+  gantt: { useWidth: 760 },
+  xyChart: { width: 560, height: 380 },
+  packet: { bitWidth: 24 },
+  radar: { width: 440, height: 440 },
+};
+
+/** Subgraphs, composite states, and the boxes and bands of a sequence. */
+const BACKDROPS = '.clusters rect[fill], rect.rect[fill]';
+
 /** Mermaid's own light or dark theme, recoloured with the app's tokens. */
-export function diagramTheme(scheme: Scheme): InitializeConfig {
+export function diagramTheme(scheme: Scheme, diagramType: string): InitializeConfig {
   const colors = schemes[scheme];
   const { paper, ink, soft, faint, accent, star, danger } = colors;
   const tint = (color: string, opacity = 0.14): string => paint(paper, { color, opacity });
@@ -20,13 +33,14 @@ export function diagramTheme(scheme: Scheme): InitializeConfig {
   const rule = tint(faint, 0.55);
 
   return {
+    ...COMPACT,
     theme: scheme === 'dark' ? 'dark' : 'default',
     fontFamily: FONT,
     themeVariables: {
       fontFamily: FONT,
       fontWeight: 400,
       strokeWidth: 1.25,
-      radius: 16,
+      radius: 14,
       arrowheadLength: 8,
       arrowheadWidth: 8,
       arrowheadGap: 2,
@@ -56,6 +70,8 @@ export function diagramTheme(scheme: Scheme): InitializeConfig {
 
       borderColorArray: hues,
       bkgColorArray: tints,
+      // Other types would fill whole boxes with these.
+      ...(diagramType === 'radar' && { cScale: hues }),
       plotColorArray: [tint(accent, 0.7), star, ...hues.slice(4)],
       seriesColorArray: [...hues, ...tints.slice(0, 8)],
 
@@ -64,7 +80,8 @@ export function diagramTheme(scheme: Scheme): InitializeConfig {
       signalColor: soft,
       labelBoxBorderColor: rule,
       erMarkerFill: paper,
-      compositeBackground: panel,
+      pie4: tint(star, 0.45),
+      pieStroke4: star,
       sectionBkgColor: rule,
       sectionBkgColor2: rule,
       altSectionBkgColor: paper,
@@ -84,4 +101,18 @@ export function diagramTheme(scheme: Scheme): InitializeConfig {
       radar: { graticuleColor: rule, graticuleOpacity: 0.1, curveOpacity: 0.25 },
     },
   };
+}
+
+/** The parts of the look that no theme variable reaches. */
+export function finishTheme(svg: SVGSVGElement, scheme: Scheme): void {
+  const { paper } = schemes[scheme];
+  const boxes = svg.querySelectorAll('.mermaid-flowchart :is(.node, .cluster) > rect:not([rx])');
+  for (const box of boxes) box.setAttribute('rx', '6');
+
+  // Lines and labels cross a backdrop's edge, so one coloured for the other theme becomes a wash.
+  for (const backdrop of svg.querySelectorAll(BACKDROPS)) {
+    const fill = backdrop.getAttribute('fill') ?? 'none';
+    const glares = isColor(fill) && contrast(paint(paper, fill), paper) > 3;
+    if (glares) backdrop.setAttribute('fill-opacity', '0.14');
+  }
 }

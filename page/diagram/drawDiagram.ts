@@ -4,7 +4,7 @@ import type { InitializeConfig } from 'mermaid';
 import { schemes, type Scheme } from '@/theme/tokens';
 
 import { loadBundle } from '../bundles/loadBundle';
-import { diagramTheme } from './diagramTheme';
+import { diagramTheme, finishTheme } from './diagramTheme';
 import { keepReadable } from './keepReadable';
 import { offstage } from './offstage';
 
@@ -14,16 +14,6 @@ const SETTINGS: InitializeConfig = {
   secure: ['theme', 'darkMode', 'fontFamily', 'altFontFamily'],
   // Colours written as CSS variables need iOS 18, and react-native-svg has none.
   output: { cssVariables: false },
-};
-
-/** Mermaid's sizes suit a desktop. Less empty space leaves larger labels on a phone. */
-const COMPACT: InitializeConfig = {
-  flowchart: { nodeSpacing: 30, rankSpacing: 36, minNodeWidth: 64, wrappingWidth: 160 },
-  sequence: { width: 96, height: 44, actorMargin: 24, diagramMarginX: 8 },
-  gantt: { useWidth: 720 },
-  xyChart: { width: 520, height: 360 },
-  packet: { bitWidth: 20 },
-  radar: { width: 400, height: 400 },
 };
 
 let purifier: DOMPurify | undefined;
@@ -36,7 +26,7 @@ function toPicture(markup: string): SVGSVGElement {
     USE_PROFILES: { svg: true },
     ADD_ATTR: ['dominant-baseline'],
     FORBID_TAGS: ['style', 'animateMotion'],
-    FORBID_ATTR: ['style', 'filter', 'target'],
+    FORBID_ATTR: ['style', 'filter'],
     ALLOW_DATA_ATTR: false,
     RETURN_DOM_FRAGMENT: true,
   })?.firstElementChild;
@@ -45,28 +35,24 @@ function toPicture(markup: string): SVGSVGElement {
   // A tap anywhere on a diagram opens the viewer.
   for (const link of svg.querySelectorAll('a')) link.removeAttribute('href');
   for (const image of svg.querySelectorAll('image:not([href^="data:"])')) image.remove();
-  // No theme variable softens a box's corners.
-  for (const box of svg.querySelectorAll(
-    '.mermaid-flowchart :is(.node, .cluster) > rect:not([rx])',
-  )) {
-    box.setAttribute('rx', '6');
-  }
-  // An author names classes, and could take those of the page.
-  for (const element of [svg, ...svg.querySelectorAll('[class]')]) element.removeAttribute('class');
   return svg;
 }
 
 /** Gives a detached drawing whose `width` and `height` are its natural size. */
 export async function drawDiagram(source: string, scheme: Scheme): Promise<SVGSVGElement> {
   const mermaid = await loadBundle('mermaid');
-  const theme = diagramTheme(scheme);
-  const drawn = await mermaid.render(`mermaid-drawing-${(drawings += 1)}`, source, {
-    config: { ...SETTINGS, ...theme },
+  drawings += 1;
+  const drawn = await mermaid.render(`Drawing${drawings}`, source, {
+    config: { ...SETTINGS, ...diagramTheme(scheme, mermaid.detectType(source)) },
   });
   const svg = toPicture(drawn.svg);
+  finishTheme(svg, scheme);
+  // An author names classes, and could take those of the page.
+  for (const element of [svg, ...svg.querySelectorAll('[class]')]) element.removeAttribute('class');
+
   svg.setAttribute('width', String(drawn.width));
   svg.setAttribute('height', String(drawn.height));
-  // Mermaid places labels for left-to-right anchors, whatever the text around the diagram does.
+  // Mermaid anchors labels from the left, whichever way the text around the diagram runs.
   svg.setAttribute('direction', 'ltr');
   // Keeps a label's width in step with its box at every scale.
   svg.setAttribute('text-rendering', 'geometricPrecision');

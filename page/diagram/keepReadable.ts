@@ -7,11 +7,10 @@ import { contrast, isColor, paint, type Coat } from './paint';
 
 const TEXT_CONTRAST = 4.5;
 const LINE_CONTRAST = 2;
-/** A filled shape smaller than this is an arrowhead or a dot, and part of the line work. */
+/** Below this size a shape is an arrowhead or a dot. A rectangle is a swatch or a bar. */
 const MARK_SIZE = 16;
 
 const TEXT_INKS = [schemes.light.ink, schemes.dark.ink, '#000000', '#ffffff'];
-const LINE_INKS = [schemes.dark.soft, schemes.light.soft];
 
 interface Ground extends Coat {
   shape: SVGGeometryElement;
@@ -68,8 +67,9 @@ export function keepReadable(svg: SVGSVGElement, paper: string): void {
       grounds.filter((other) => encloses(other.box, box)),
     );
     if (contrast(color, ground) >= LINE_CONTRAST) return;
-    const ink = LINE_INKS.find((other) => contrast(other, ground) >= LINE_CONTRAST);
-    if (ink) changes.push([line, property, ink]);
+    // Lightened or darkened rather than replaced, because its hue may mean something.
+    const towards = contrast('#000000', ground) > contrast('#ffffff', ground) ? 'black' : 'white';
+    changes.push([line, property, paint(color, { color: towards, opacity: 0.55 })]);
   }
 
   for (const element of svg.querySelectorAll('*')) {
@@ -79,7 +79,9 @@ export function keepReadable(svg: SVGSVGElement, paper: string): void {
 
     const box = element.getBoundingClientRect();
     const isFilled = isColor(style.fill) && !(element instanceof SVGLineElement);
-    if (isFilled && Math.max(box.width, box.height) >= MARK_SIZE) {
+    const isMark =
+      Math.max(box.width, box.height) < MARK_SIZE && !(element instanceof SVGRectElement);
+    if (isFilled && !isMark) {
       const opacity = Number(style.fillOpacity) * opacityOf(element);
       grounds.push({ shape: element, box, color: style.fill, opacity });
     } else {

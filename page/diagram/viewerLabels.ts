@@ -42,27 +42,26 @@ function extentOf(run: SVGTextContentElement): Extent {
 }
 
 function placement(words: string, anchor: string, { left, width }: Extent): Attributes {
-  // `inline-size` hands the text to the system's own layout. Twice the width keeps it on one line.
-  if (NEEDS_SHAPING.test(words)) {
-    return { x: left + width / 2, 'text-anchor': 'middle', 'inline-size': width * 2 };
-  }
+  // `inline-size` hands the text to the system's own layout. The slack keeps it on one line.
+  if (NEEDS_SHAPING.test(words)) return { x: left, 'inline-size': width * 1.06 + 2 };
   // The anchor stays, so that a label is still centred if the phone draws it in another font.
   const share = anchor === 'middle' ? 0.5 : Number(anchor === 'end');
   return { x: left + width * share, 'text-anchor': anchor };
 }
 
-function convertRun(run: SVGTextContentElement, transform: Attributes): Element[] {
+function convertRun(run: SVGTextContentElement, transform: Attributes, drop: number): Element[] {
   const style = getComputedStyle(run);
   const size = parseFloat(style.fontSize);
   const words = run.textContent.trim();
   const extent = extentOf(run);
+  const baseline = extent.baseline + drop;
   const look = { ...fillOf(run), ...transform };
 
   const text = create(
     'text',
     {
       ...placement(words, style.textAnchor, extent),
-      y: extent.baseline,
+      y: baseline,
       'font-size': size,
       'font-family': style.fontFamily.includes('monospace') && 'monospace',
       'font-weight': Number(style.fontWeight) > 500 && 'bold',
@@ -73,16 +72,25 @@ function convertRun(run: SVGTextContentElement, transform: Attributes): Element[
   );
   const lines = Object.entries(DECORATIONS)
     .filter(([name]) => run.closest(`[text-decoration~="${name}"]`))
-    .map(([, drop]) => {
-      const y = extent.baseline + drop * size;
+    .map(([, ems]) => {
+      const y = baseline + ems * size;
       return create('rect', { x: extent.left, y, width: extent.width, height: size / 14, ...look });
     });
   return [text, ...lines];
 }
 
+/** Puts the label on the ordinary baseline, and gives how far below that it really stands. */
+function resetBaseline(label: SVGTextElement): number {
+  if (getComputedStyle(label).dominantBaseline === 'auto') return 0;
+  const top = label.getBBox().y;
+  label.style.dominantBaseline = 'alphabetic';
+  return top - label.getBBox().y;
+}
+
 export function viewerLabels(label: SVGTextElement): Element[] {
   const transform = transformOf(label);
+  const drop = resetBaseline(label);
   return runsOf(label)
     .filter((run) => run.getNumberOfChars() > 0)
-    .flatMap((run) => convertRun(run, transform));
+    .flatMap((run) => convertRun(run, transform, drop));
 }
