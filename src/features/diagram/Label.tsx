@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Text, TSpan, type TextProps } from 'react-native-svg';
+
+import { fonts } from '@/theme/tokens';
+
+/** A font that is loaded at run time has one face, so each look is a family of its own. */
+function fontOf({ fontFamily, fontWeight, fontStyle }: TextProps): TextProps {
+  if (fontFamily === 'monospace') return { fontFamily: fonts.mono };
+  // The app has no italic. The system's is narrower than Inter, so it fits where Inter did.
+  if (fontStyle === 'italic') return { fontFamily: 'System, sans-serif', fontWeight, fontStyle };
+  return { fontFamily: fontWeight === 'bold' ? fonts.bold : fonts.regular };
+}
+
+/** A diagram's `text` element, whose only child is its words. */
+export function Label(props: TextProps): ReactElement {
+  const { children, inlineSize, fontFamily, fontWeight, fontStyle, ...rest } = props;
+  return (
+    <Text {...rest} {...fontOf({ fontFamily, fontWeight, fontStyle })}>
+      {/* Native code reads `inlineSize` only from a span whose child is a bare string. */}
+      <TSpan {...(inlineSize !== undefined && { inlineSize })}>{String(children)}</TSpan>
+    </Text>
+  );
+}
