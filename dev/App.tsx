@@ -1,0 +1,31 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { Root } from '@/Root';
+
+import { seedSampleLibrary } from './samples/seed';
+import { phone, services } from './services';
+import { loadFolder } from './standIns/folder';
+import { appIsListening } from './standIns/incomingFiles';
+
+const VISITED = 'dev:visited';
+
+/** The first visit fills the library with samples, unless it is a visit to `/?empty`. */
+async function seedOnce(): Promise<void> {
+  if (localStorage.getItem(VISITED)) return;
+  localStorage.setItem(VISITED, 'yes');
+  if (!new URLSearchParams(location.search).has('empty')) await seedSampleLibrary(services);
+}
+
+export function App(): ReactNode {
+  const [isPrepared, setPrepared] = useState(false);
+
+  useEffect(() => {
+    void Promise.all([loadFolder(), seedOnce()]).then(() => setPrepared(true));
+    void appIsListening.then(() => {
+      // In a wide window the parent is the desk around the frame; otherwise it is this window.
+      window.phone = window.parent.phone = phone;
+    });
+  }, []);
+
+  return isPrepared && <Root services={services} />;
+}
