@@ -9,7 +9,7 @@ interface FencedBlock {
 /** A title is near the top, so the rest of a long file is not searched. */
 const TITLE_SEARCH_LENGTH = 64 * 1024;
 
-const FENCE = /^([ \t>]*(?:(?:[-+*]|\d{1,9}[.)])[ \t]+)?)(`{3,}|~{3,})(.*)$/gm;
+const FENCE = /^([ \t>]*(?:(?:[-+*]|\d{1,9}[.)])[ \t]+)?)(`{3,}|~{3,})(.*)/;
 const FRONT_MATTER = /^---[ \t]*\n(?:#.*\n)*[\w"'-][^\n:]*:[^]*?\n(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const HEADING =
   /^ {0,3}(?:#{1,6}[ \t](.*)|<h[1-6]\b[^>\n]*>(.*)|([^\s>|*+-].*)\n(?:=+|-+)[ \t]*)$/gm;
@@ -46,18 +46,33 @@ function withoutMarkup(heading: string): string {
 function fencedBlocks(text: string): FencedBlock[] {
   const blocks: FencedBlock[] = [];
   let open: { block: FencedBlock; fence: string; indent: number } | null = null;
-  for (const match of text.matchAll(FENCE)) {
-    const [line, prefix = '', fence = '', rest = ''] = match;
+  const candidates = new Map([...linesHolding(text, '```'), ...linesHolding(text, '~~~')]);
+  for (const [start, end] of [...candidates].sort(([a], [b]) => a - b)) {
+    const [, prefix = '', fence, rest = ''] = FENCE.exec(text.slice(start, end)) ?? [];
+    if (!fence) continue;
     const [language = ''] = rest.trim().toLowerCase().split(/\s/, 1);
     if (open) {
       if (language || !fence.startsWith(open.fence) || prefix.length > open.indent + 3) continue;
-      open.block.end = match.index + line.length;
+      open.block.end = end;
       open = null;
     } else if (fence.startsWith('~') || !rest.includes('`')) {
-      const block = { start: match.index, end: text.length, language };
+      const block = { start, end: text.length, language };
       blocks.push(block);
       open = { block, fence, indent: prefix.length };
     }
   }
   return blocks;
+}
+
+/** Skips ahead with `indexOf`, so that no regular expression has to crawl through 5 MB. */
+function linesHolding(text: string, mark: string): [start: number, end: number][] {
+  const lines: [number, number][] = [];
+  let found = text.indexOf(mark);
+  while (found >= 0) {
+    const lineEnd = text.indexOf('\n', found);
+    const end = lineEnd < 0 ? text.length : lineEnd;
+    lines.push([text.lastIndexOf('\n', found) + 1, end]);
+    found = text.indexOf(mark, end);
+  }
+  return lines;
 }
