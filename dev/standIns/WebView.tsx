@@ -10,6 +10,8 @@ import {
 
 import type { WebViewProps } from '@/core/webView';
 
+import { addPinch } from './pinch';
+
 type ToFrame = { message: string } | { script: string };
 
 const NONCE = crypto.randomUUID();
@@ -88,14 +90,17 @@ export function WebView(props: WebViewProps): ReactNode {
   }, [appEnd, pageEnd]);
 
   return (
-    <iframe
-      ref={frameRef}
-      title={label}
-      srcDoc={source}
-      style={{ flex: 1, width: '100%', minHeight: 0, border: 0, background }}
-      onLoad={({ currentTarget: frame }) => {
-        if (frame.contentDocument) forwardEscape(frame.contentDocument);
-      }}
-    />
+    <div style={{ flex: 1, position: 'relative', overflow: 'auto hidden' }}>
+      <iframe
+        ref={frameRef}
+        title={label}
+        srcDoc={source}
+        style={{ position: 'absolute', width: '100%', height: '100%', border: 0, background }}
+        onLoad={({ currentTarget: frame }) => {
+          if (frame.contentDocument) forwardEscape(frame.contentDocument);
+          addPinch(frame);
+        }}
+      />
+    </div>
   );
 }

@@ -1,5 +1,7 @@
 import type { Ref } from 'react';
 
+export const PAGE_ZOOM = { min: 0.5, max: 5 } as const;
+
 export interface WebViewHandle {
   /** Arrives in the page as a `message` event. */
   postMessage(data: string): void;
