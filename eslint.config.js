@@ -1,7 +1,16 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const FEATURES = ['library', 'recents', 'settings', 'reader', 'diagram', 'editor', 'export'];
+const FEATURES = [
+  'shell',
+  'library',
+  'recents',
+  'settings',
+  'reader',
+  'diagram',
+  'editor',
+  'export',
+];
 
 /** Code in `target` may import only the `allowed` parts of src/. */
 const layer = (target, ...allowed) => ({

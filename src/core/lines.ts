@@ -23,6 +23,15 @@ export function lineStart(text: string, line: number): number {
   return start;
 }
 
+/** The line, counted from 1, that holds an offset of a text with `\n` line ends. */
+export function lineAt(text: string, offset: number): number {
+  let line = 1;
+  for (let end = text.indexOf('\n'); end >= 0 && end < offset; end = text.indexOf('\n', end + 1)) {
+    line++;
+  }
+  return line;
+}
+
 /**
  * Where the `[` of one line's task box is, or -1. Only list and quote marks can stand before a
  * task's box, so it is always the line's first `[ ]`, `[x]` or `[X]`.

@@ -10,6 +10,7 @@ import { Button, type ButtonProps } from './Button';
 import type { Overlay } from './overlays';
 import { Popup } from './Popup';
 import { lifted, panel } from './surfaces';
+import { Text } from './Text';
 
 /** The longest label, at normal text size, that fits beside Cancel on a small phone. */
 const SIDE_BY_SIDE_LETTERS = 8;

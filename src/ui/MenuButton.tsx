@@ -1,108 +1,65 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useRef, type ReactElement } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 
-import { Icon, type Glyph } from './Icon';
+import { ActionList, type Action } from './ActionList';
 import { IconButton } from './IconButton';
 import { present, type Overlay } from './overlays';
 import { Popup } from './Popup';
-import { lifted, panel } from './surfaces';
-import { Text } from './Text';
+import { lifted } from './surfaces';
 
-export interface MenuItem {
-  label: string;
-  glyph: Glyph;
-  destructive?: boolean;
-  onPress(): void;
-}
+const MENU_WIDTH = 250;
 
-interface Props {
-  items: readonly MenuItem[];
-  label?: string;
-  glyph?: Glyph;
-}
-
-/** An icon button with a menu that hangs from it. */
-export function MenuButton({ items, label = 'More', glyph = Ellipsis }: Props): ReactElement {
+/** The "More" button, with a menu that hangs from it. */
+export function MenuButton({ actions }: { actions: readonly Action[] }): ReactElement {
   const button = useRef<View>(null);
 
   function open(): void {
     button.current?.measure(async (_x, _y, width, height, pageX, pageY) => {
       const corner = { x: pageX + width, y: pageY + height + space.s };
-      const item = await present<MenuItem>((overlay) => (
-        <Menu overlay={overlay} label={label} items={items} corner={corner} />
+      const action = await present<Action>((overlay) => (
+        <Menu overlay={overlay} actions={actions} corner={corner} />
       ));
-      item?.onPress();
+      action?.onPress();
     });
   }
 
   return (
     <View ref={button} collapsable={false}>
-      <IconButton glyph={glyph} label={label} onPress={open} />
+      <IconButton glyph={Ellipsis} label="More" onPress={open} />
     </View>
   );
 }
 
 interface MenuProps {
-  overlay: Overlay<MenuItem>;
-  label: string;
-  items: readonly MenuItem[];
+  overlay: Overlay<Action>;
+  actions: readonly Action[];
   /** Where its top right corner goes. */
   corner: { x: number; y: number };
 }
 
-function Menu({ overlay, label, items, corner }: MenuProps): ReactElement {
+function Menu({ overlay, actions, corner }: MenuProps): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
   const place = {
     top: corner.y,
     right: Math.max(window.width - corner.x, space.s),
-    width: Math.min(250 * window.fontScale, corner.x - space.s),
+    width: Math.min(MENU_WIDTH * window.fontScale, corner.x - space.s),
     maxHeight: window.height - corner.y - useSafeAreaInsets().bottom - space.s,
   };
   return (
-    <Popup overlay={overlay} label={label}>
+    <Popup overlay={overlay} label="Menu">
       <View style={[styles.menu, place]}>
-        <ScrollView role="menu" bounces={false} style={styles.items}>
-          {items.map((item, index) => (
-            <Pressable
-              key={item.label}
-              role="menuitem"
-              onPress={() => overlay.close(item)}
-              style={({ pressed }) => [
-                styles.item,
-                index > 0 && styles.ruled,
-                pressed && styles.pressed,
-              ]}
-            >
-              <Text variant="row" tone={item.destructive ? 'danger' : 'ink'} style={styles.label}>
-                {item.label}
-              </Text>
-              <Icon glyph={item.glyph} tone={item.destructive ? 'danger' : 'soft'} size={19} />
-            </Pressable>
-          ))}
-        </ScrollView>
+        <ActionList actions={actions} onChoose={overlay.close} />
       </View>
     </Popup>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  menu: { ...panel(colors, radius.card), ...lifted(colors), position: 'absolute' },
-  items: { borderRadius: radius.card },
-  item: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-    paddingHorizontal: space.l,
-    paddingVertical: space.s,
-  },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.line },
-  pressed: { backgroundColor: colors.fill },
-  label: { flex: 1 },
+  menu: { ...lifted(colors), position: 'absolute', borderRadius: radius.card },
 }));

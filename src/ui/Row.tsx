@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, useWindowDimensions, View, type PressableProps } from 'react-native';
 
 import { radius, space, type Tone } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 
 import { panel } from './surfaces';
-import { Text } from './Text';
+import { BAR_TEXT_GROWTH, Text } from './Text';
 import { Tile, type TileLook } from './Tile';
 
 /** Where a row stands in its card. Rows draw the card themselves, so that lists can recycle them. */
@@ -24,9 +24,13 @@ interface Props extends Pick<
   'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
 > {
   title: string;
+  titleTone?: Tone;
   place?: RowPlace;
+  /** Steps of indentation. */
+  indent?: number;
   tile?: TileLook;
   detail?: string;
+  /** A detail with a tone is a message, and is never cut short. */
   detailTone?: Tone;
   /** Shown at the end, as part of the row. */
   trailing?: ReactNode;
@@ -41,7 +45,9 @@ interface Props extends Pick<
 export function Row(props: Props): ReactElement {
   const {
     title,
+    titleTone,
     place = 'only',
+    indent = 0,
     tile,
     detail,
     detailTone,
@@ -51,16 +57,21 @@ export function Row(props: Props): ReactElement {
     ...press
   } = props;
   const styles = useStyles();
+  const lines = useWindowDimensions().fontScale > BAR_TEXT_GROWTH ? 2 : 1;
   const body = [styles.body, Boolean(control) && styles.beforeControl];
   const content = (
     <>
       {tile && <Tile glyph={tile.glyph} tone={tile.tone} />}
-      <View style={styles.lines}>
-        <Text variant="row" numberOfLines={1}>
+      <View style={[styles.lines, { paddingStart: indent * space.l }]}>
+        <Text variant="row" tone={titleTone} numberOfLines={lines}>
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="detail" tone={detailTone ?? 'faint'} numberOfLines={detailTone ? 0 : 1}>
+          <Text
+            variant="detail"
+            tone={detailTone ?? 'faint'}
+            numberOfLines={detailTone ? undefined : lines}
+          >
             {detail}
           </Text>
         )}

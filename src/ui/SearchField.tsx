@@ -9,10 +9,7 @@ import { Icon } from './Icon';
 import { panel } from './surfaces';
 import { BAR_TEXT_GROWTH } from './Text';
 
-interface Props extends Pick<
-  TextInputProps,
-  'onChangeText' | 'onSubmitEditing' | 'submitBehavior'
-> {
+interface Props extends Pick<TextInputProps, 'value' | 'onChangeText' | 'onSubmitEditing'> {
   label: string;
   trailing?: ReactNode;
 }

@@ -1,4 +1,4 @@
-import BottomSheet from '@expo/ui/community/bottom-sheet';
+import { BottomSheet } from '@expo/ui/community/bottom-sheet';
 import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextProps } from 'react-native';
 
 import { space } from '@/theme/tokens';
 
@@ -14,14 +14,14 @@ export function TitleBar({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.bar}>{children}</View>;
 }
 
-interface BarTitleProps {
+interface BarTitleProps extends Pick<TextProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   title: string;
   /** A line of text, or something like a badge. */
   subtitle?: ReactNode;
   centered?: boolean;
 }
 
-export function BarTitle({ title, subtitle, centered }: BarTitleProps): ReactElement {
+export function BarTitle({ title, subtitle, centered, ...access }: BarTitleProps): ReactElement {
   const line = {
     numberOfLines: 1,
     maxFontSizeMultiplier: BAR_TEXT_GROWTH,
@@ -29,7 +29,7 @@ export function BarTitle({ title, subtitle, centered }: BarTitleProps): ReactEle
   };
   return (
     <View style={styles.titles}>
-      <Text role="heading" variant="bar" {...line}>
+      <Text role="heading" variant="bar" {...line} {...access}>
         {title}
       </Text>
       {typeof subtitle === 'string' ? (

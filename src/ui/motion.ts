@@ -1,15 +1,12 @@
 import {
   cubicBezier,
   useReducedMotion,
-  type CSSAnimationProperties,
   type CSSTransitionProperties,
 } from 'react-native-reanimated';
 
 import { motion } from '@/theme/tokens';
 
 const curve = cubicBezier(...motion.curve);
-
-const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 
 /** A style that eases changes of position, scale and opacity. Reduce Motion makes them instant. */
 export function useEasing(length: 'short' | 'long'): CSSTransitionProperties {
@@ -20,8 +17,8 @@ export function useEasing(length: 'short' | 'long'): CSSTransitionProperties {
   };
 }
 
-export const fadeIn: CSSAnimationProperties = {
-  animationName: FADE_IN,
+export const fadeIn = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
   animationDuration: motion.short,
   animationTimingFunction: curve,
 };
