@@ -1,0 +1,93 @@
+import { useRef, useState, type ReactElement } from 'react';
+
+import { lineStart, setTaskBox } from '@/core/lines';
+import type { DocumentRecord } from '@/core/records';
+import { goBack } from '@/features/shared/navigation';
+import { PageView } from '@/features/shared/page/PageView';
+import { usePage, usePageEvent } from '@/features/shared/page/usePage';
+import { useLibraryState } from '@/features/shared/useLibrary';
+import { space } from '@/theme/tokens';
+import { Button } from '@/ui/Button';
+import { BarTitle, TitleBar } from '@/ui/TitleBar';
+
+import { SourceInput } from './SourceInput';
+import { SplitPanes } from './SplitPanes';
+import { useDraft, type StartingPoint } from './useDraft';
+import { useLeaving } from './useLeaving';
+import { usePreview } from './usePreview';
+
+interface Props {
+  document: DocumentRecord;
+  start: StartingPoint;
+  /** The place that was being read. */
+  line: number;
+}
+
+export function Editor({ document, start, line }: Props): ReactElement {
+  const editorOnTop = useLibraryState((state) => state.settings.editorOnTop);
+  const life = usePage();
+  const draft = useDraft(document.id, start);
+  const preview = usePreview(life.page, draft.text, line);
+  const { isSaving, save } = useLeaving(document.id, draft, preview.currentLine);
+
+  const [input, setInput] = useState(() => {
+    const { text } = start.draft ?? start.stored;
+    return { key: 0, text, cursor: Math.max(0, lineStart(text, Math.floor(line))) };
+  });
+  const cursor = useRef(input.cursor);
+
+  // The input keeps its own text, so a tick in the preview has to give it a fresh start.
+  usePageEvent(life.page, 'taskToggle', (task) => {
+    const text = setTaskBox(draft.text(), task.line, task.checked);
+    if (text === null || !preview.isCurrent())
+      return life.page.send({ ...task, type: 'setTask', checked: !task.checked });
+    draft.change(text);
+    preview.update();
+    cursor.current = lineStart(text, task.line);
+    setInput(({ key }) => ({ key: key + 1, text, cursor: cursor.current }));
+  });
+
+  function type(text: string): void {
+    draft.change(text);
+    preview.follow(cursor.current);
+  }
+
+  function moveCursor(offset: number): void {
+    if (offset !== cursor.current) preview.follow(offset);
+    cursor.current = offset;
+  }
+
+  return (
+    <>
+      <TitleBar>
+        <Button compact label="Discard" onPress={goBack} />
+        <BarTitle
+          centered
+          title={document.displayName}
+          subtitle={draft.isChanged ? 'Edited' : 'No changes'}
+        />
+        <Button compact kind="primary" label="Save" disabled={isSaving} onPress={save} />
+      </TitleBar>
+      <SplitPanes
+        startsWithSource={editorOnTop}
+        source={
+          <SourceInput
+            key={input.key}
+            initial={input}
+            readOnly={isSaving}
+            onChangeText={type}
+            onMoveCursor={moveCursor}
+          />
+        }
+        preview={
+          <PageView
+            life={life}
+            label="Preview"
+            documentName={document.displayName}
+            bottomInset={space.xl}
+          />
+        }
+      />
+    </>
+  );
+}

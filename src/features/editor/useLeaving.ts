@@ -1,0 +1,68 @@
+import { router, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { goBack, newVisit } from '@/features/shared/navigation';
+import { showFailure } from '@/features/shared/showFailure';
+import { useLibrary } from '@/features/shared/useLibrary';
+import { ask } from '@/ui/ask';
+
+import { saveEdit } from './saveEdit';
+import type { Draft } from './useDraft';
+
+interface Leaving {
+  isSaving: boolean;
+  /** Saves, and returns to the Reader at the place being edited. */
+  save(): void;
+}
+
+/** The ways out of the editor. Any that would lose a change asks first. */
+export function useLeaving(id: string, draft: Draft, currentLine: () => number): Leaving {
+  const library = useLibrary();
+  const navigation = useNavigation();
+  const [isSaving, setIsSaving] = useState(false);
+  // The guard must be down, which takes a render, before the navigation that it would stop.
+  const [exit, setExit] = useState<{ go(): void }>();
+
+  function returnToReader(savedId: string): void {
+    router.dismissTo({
+      pathname: '/reader',
+      params: { id: savedId, line: currentLine(), visit: newVisit() },
+    });
+  }
+
+  async function saveThen(go: (savedId: string) => void): Promise<void> {
+    draft.flush();
+    setIsSaving(true);
+    const edit = { text: draft.text(), baseHash: draft.baseHash };
+    const savedId = await saveEdit(library, id, edit).catch(showFailure);
+    if (savedId) setExit({ go: () => go(savedId) });
+    else setIsSaving(false);
+  }
+
+  async function discardThen(go: () => void): Promise<void> {
+    draft.flush();
+    await library.drafts.drop(id).catch(showFailure);
+    setExit({ go });
+  }
+
+  usePreventRemove(draft.isChanged && !exit, async ({ data: { action } }) => {
+    if (isSaving) return;
+    const answer = await ask({
+      title: 'Save your changes?',
+      message: "If you discard them, they can't be brought back.",
+      answers: [
+        { label: 'Save', kind: 'primary' },
+        { label: 'Discard', kind: 'danger' },
+      ],
+    });
+    const carryOn = (): void => navigation.dispatch(action);
+    // An arriving attachment resets the stack. Every other road leads back to this Document.
+    if (answer === 'Save') await saveThen(action.type === 'RESET' ? carryOn : returnToReader);
+    if (answer === 'Discard') await discardThen(carryOn);
+  });
+
+  useEffect(() => exit?.go(), [exit]);
+
+  return { isSaving, save: () => (draft.isChanged ? saveThen(returnToReader) : goBack()) };
+}
