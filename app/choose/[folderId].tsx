@@ -1,0 +1,1 @@
+export { ChooseFilesScreen as default } from '@/features/library/ChooseFilesScreen';
