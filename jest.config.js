@@ -1,3 +1,6 @@
+// Its clocks change at midnight, which is the hardest case for date sections.
+process.env.TZ = 'America/Santiago';
+
 const ESM_PACKAGES = [
   '@exodus/bytes',
   '@shopify/flash-list',
@@ -19,11 +22,13 @@ const rules = {
 const phone = (system) => {
   const preset = require(`jest-expo/${system}/jest-preset`);
   const [packages, ...others] = preset.transformIgnorePatterns;
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  const babel = [transformer, { ...options, plugins: ['./test/phone/requireContext.js'] }];
   return {
     preset: `jest-expo/${system}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/test/phone/setup.js'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ESM_PACKAGES}|`), ...others],
     moduleNameMapper,
   };
