@@ -3,6 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { licensesModule } from './licenses';
+import { pageModules } from './page/buildPage';
 
 const FOLDER = join(__dirname, '../src/generated');
 
@@ -14,7 +15,7 @@ async function writeModule(name: string, source: string): Promise<void> {
 }
 
 async function generate(): Promise<void> {
-  const modules: Record<string, string> = { licenses: licensesModule() };
+  const modules: Record<string, string> = { licenses: licensesModule(), ...(await pageModules()) };
   await mkdir(FOLDER, { recursive: true });
   await Promise.all(Object.entries(modules).map(([name, source]) => writeModule(name, source)));
 }

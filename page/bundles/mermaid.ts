@@ -1,0 +1,5 @@
+import mermaid from 'mermaid';
+
+import { provideBundle } from './provideBundle';
+
+provideBundle('mermaid', mermaid);
