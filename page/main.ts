@@ -5,6 +5,7 @@ import { receiveImage } from './blocks/images';
 import { find, findAgain, markSlot, stepToMatch } from './navigation/find';
 import { followLine, jumpToLine } from './navigation/jumps';
 import { sendOutline } from './navigation/outline';
+import { cancelPrint, print } from './print/printing';
 import { startLongPressToCopy } from './touch/copying';
 import { startTaps } from './touch/taps';
 import { setTask, startTicks } from './touch/ticks';
@@ -15,6 +16,7 @@ import { startSidewaysScrolling } from './view/sideways';
 import { onSlot } from './view/slots';
 import { startView } from './view/view';
 import { warmUp } from './warmUp';
+import { startZoom, zoomByStep } from './zoom/zoom';
 
 on('appearance', setAppearance);
 on('appearance', watchFigures);
@@ -29,6 +31,9 @@ on('requestOutline', sendOutline);
 on('find', ({ query }) => find(query));
 on('findStep', ({ step }) => stepToMatch(step));
 on('image', ({ url, dataUri }) => receiveImage(url, dataUri));
+on('zoom', ({ step }) => zoomByStep(step));
+on('print', print);
+on('cancelPrint', ({ job }) => cancelPrint(job));
 
 startView();
 onSlot('drawn', markSlot);
@@ -37,6 +42,7 @@ startSidewaysScrolling();
 startTaps();
 startTicks();
 startLongPressToCopy();
+startZoom();
 
 warmUp();
 post({ type: 'ready' });

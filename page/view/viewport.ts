@@ -16,7 +16,7 @@ export const isHidden = (): boolean =>
 export const isAtTop = (): boolean => viewTop() < 1;
 export const isAtBottom = (): boolean => viewBottom() > document.documentElement.scrollHeight - 2;
 
-export function boundsOf(element: Element): { top: number; bottom: number } {
+export function boundsOf(element: Element | Range): { top: number; bottom: number } {
   const origin = document.documentElement.getBoundingClientRect().top;
   const { top, bottom } = element.getBoundingClientRect();
   return { top: top - origin, bottom: bottom - origin };

@@ -1,0 +1,213 @@
+/* Laid over the page's own styles. The app's text size and theme never reach it. */
+
+html {
+  --gap: 10px;
+  --touch: 0px;
+  --radius-block: 8px;
+  font-size: 13.5px;
+  -webkit-print-color-adjust: exact;
+  print-color-adjust: exact;
+}
+
+/* Some PDF readers copy a ligature or an alternate glyph as the wrong character. */
+body {
+  font-variant-ligatures: none;
+  text-rendering: geometricPrecision;
+}
+
+/* iOS lays a page out narrower than Android does, but shrinks content that has a set width. */
+article {
+  width: var(--paper-width);
+  padding: 0;
+}
+
+h1 {
+  font-size: 26px;
+}
+h2 {
+  font-size: 19px;
+}
+h3 {
+  font-size: 15.5px;
+}
+
+p,
+li {
+  orphans: 2;
+  widows: 2;
+}
+
+tr,
+img,
+figure:not(.broken),
+.line,
+.maths.display,
+.together {
+  break-inside: avoid;
+}
+
+h1,
+h2,
+h3,
+h4,
+h5,
+h6,
+summary,
+thead,
+dt,
+.code-bar,
+.alert-title,
+.headings,
+.line:first-child:not(:last-child) {
+  break-after: avoid;
+}
+
+hr,
+.line + .line:last-child {
+  break-before: avoid;
+}
+
+/* iOS ignores `break-after`, so headings also claim room for the lines that follow them. */
+.headings {
+  margin-bottom: -64px;
+  padding-bottom: 64px;
+  break-inside: avoid;
+}
+
+.slice > :first-child > :first-child {
+  margin-top: 0;
+}
+
+img {
+  max-height: calc(var(--paper-height) - 160px);
+}
+
+.diagram > svg {
+  max-height: calc(var(--paper-height) - var(--lead-in, 120px) - 64px);
+}
+
+/* Nothing scrolls on paper, and what could scroll cannot be broken across pages. */
+pre,
+.table,
+.maths.display {
+  overflow: visible;
+}
+
+.code {
+  -webkit-box-decoration-break: clone;
+  box-decoration-break: clone;
+  padding-block: 9px;
+}
+
+.code-bar {
+  padding-top: 0;
+}
+
+.code pre {
+  padding-bottom: 0;
+}
+
+/* Lines shrink by a transform, because Android's WebView has no font size under 8px. */
+.line {
+  display: block;
+  padding-left: 4ch;
+  text-indent: -4ch;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+.unwrapped .line {
+  padding: 0;
+  text-indent: 0;
+  white-space: pre;
+}
+
+.shrunk .line {
+  line-height: calc(var(--code-leading) * var(--shrink));
+  transform: scale(var(--shrink));
+  transform-origin: left;
+}
+
+.maths.shrunk > * {
+  display: block;
+  transform: scale(var(--shrink));
+  transform-origin: left;
+}
+
+.table {
+  -webkit-box-decoration-break: clone;
+  box-decoration-break: clone;
+}
+
+thead th:first-child {
+  border-start-start-radius: calc(var(--radius-block) - 1px);
+}
+thead th:last-child {
+  border-start-end-radius: calc(var(--radius-block) - 1px);
+}
+
+th,
+td {
+  padding: 0.5em 0.8em;
+}
+
+.tight :is(th, td) {
+  min-width: 0;
+  padding-inline: 0.5em;
+  white-space: normal;
+}
+
+.tight .wordy,
+:is(th, td).long-word {
+  min-width: 10em;
+}
+
+.long-word,
+.squeezed {
+  overflow-wrap: anywhere;
+}
+
+.squeezed {
+  table-layout: fixed;
+}
+
+.squeezed :is(th, td) {
+  padding-inline: 1px;
+}
+
+/* The page's icons are masks, which a PDF holds as bitmaps and iOS prints as solid squares. */
+:is(.alert-title, .diagram-note, .image, summary)::before {
+  display: none;
+}
+
+summary {
+  padding-inline-start: 0;
+  font-weight: 700;
+}
+
+.image {
+  padding: 3px 8px;
+}
+
+li.task {
+  --box: 1.1em;
+  --room: 2px;
+  padding-inline-start: 1.7em;
+}
+
+.task input {
+  top: var(--room);
+}
+
+.task input::before {
+  border-width: 1px;
+}
+
+.task input:checked::after {
+  border: solid var(--on-solid);
+  border-width: 0 0 5px 3px;
+  background: none;
+  -webkit-mask: none;
+  mask: none;
+  transform: translateY(-8%) rotate(-45deg) scale(0.55, 0.32);
+}
