@@ -12,7 +12,7 @@ const TITLE_SEARCH_LENGTH = 64 * 1024;
 const FENCE = /^([ \t>]*(?:(?:[-+*]|\d{1,9}[.)])[ \t]+)?)(`{3,}|~{3,})(.*)/;
 const FRONT_MATTER = /^---[ \t]*\n(?:#.*\n)*[\w"'-][^\n:]*:[^]*?\n(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const HEADING =
-  /^ {0,3}(?:#{1,6}[ \t](.*)|<h[1-6]\b[^>\n]*>(.*)|([^\s>|*+-].*)\n(?:=+|-+)[ \t]*)$/gm;
+  /^ {0,3}(?:#{1,6}[ \t\u00a0](.*)|<h[1-6]\b[^>\n]*>(.*)|([^\s>|*+-].*)\n(?:=+|-+)[ \t]*)$/gm;
 const MAX_HEADING_LENGTH = 1000;
 
 export function countDiagrams(text: string): number {
@@ -46,8 +46,7 @@ function withoutMarkup(heading: string): string {
 function fencedBlocks(text: string): FencedBlock[] {
   const blocks: FencedBlock[] = [];
   let open: { block: FencedBlock; fence: string; indent: number } | null = null;
-  const candidates = new Map([...linesHolding(text, '```'), ...linesHolding(text, '~~~')]);
-  for (const [start, end] of [...candidates].sort(([a], [b]) => a - b)) {
+  for (const { start, end } of linesWithFenceMarks(text)) {
     const [, prefix = '', fence, rest = ''] = FENCE.exec(text.slice(start, end)) ?? [];
     if (!fence) continue;
     const [language = ''] = rest.trim().toLowerCase().split(/\s/, 1);
@@ -65,14 +64,17 @@ function fencedBlocks(text: string): FencedBlock[] {
 }
 
 /** Skips ahead with `indexOf`, so that no regular expression has to crawl through 5 MB. */
-function linesHolding(text: string, mark: string): [start: number, end: number][] {
-  const lines: [number, number][] = [];
-  let found = text.indexOf(mark);
-  while (found >= 0) {
-    const lineEnd = text.indexOf('\n', found);
-    const end = lineEnd < 0 ? text.length : lineEnd;
-    lines.push([text.lastIndexOf('\n', found) + 1, end]);
-    found = text.indexOf(mark, end);
+function* linesWithFenceMarks(text: string): Generator<{ start: number; end: number }> {
+  const find = (mark: string, from: number): number => {
+    const found = text.indexOf(mark, from);
+    return found < 0 ? text.length : found;
+  };
+  let backticks = find('```', 0);
+  let tildes = find('~~~', 0);
+  for (let at = Math.min(backticks, tildes); at < text.length; at = Math.min(backticks, tildes)) {
+    const end = find('\n', at);
+    yield { start: text.lastIndexOf('\n', at) + 1, end };
+    if (backticks < end) backticks = find('```', end);
+    if (tildes < end) tildes = find('~~~', end);
   }
-  return lines;
 }

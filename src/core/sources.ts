@@ -20,7 +20,7 @@ const FILE_MANAGERS = [
 
 /** A work profile or a cloned app puts `<user>@` before the authority. */
 const CONTENT_URI = /^content:\/\/(?:[^/@]*@)?([^/?#]+)([^?#]*)/i;
-const DOWNLOAD_FOLDER = /(?:\/|%2F)Download(?:\/|%2F)/i;
+const DOWNLOAD_FOLDER = /(?:\/|%2F)Downloads?(?:\/|%2F)/i;
 
 export function detectSource(uri: string): Source {
   const [, authority = '', path = ''] = CONTENT_URI.exec(uri) ?? [];

@@ -1,4 +1,4 @@
-// Files in granted folders: comparing with them, and writing back. Call these in the Document's turn.
+// Comparing with a file in a granted folder, and writing back to it, in its Document's turn.
 import type { DocumentRecord } from '@/core/records';
 import { isTornWrite } from '@/core/tornWrite';
 
@@ -25,11 +25,11 @@ export async function checkOriginal(context: Context, id: string): Promise<Origi
   const unfinished = await unfinishedWrite(context, document, found);
   if (unfinished) {
     if (!(await writeOriginal(context, id, unfinished))) return UNUSABLE;
-    return unchanged(context, id, unfinished);
+    return markSynced(context, id, unfinished);
   }
   const { syncedHash, pendingHash, contentHash } = document;
   if ([syncedHash, pendingHash, contentHash].includes(found.hash)) {
-    return unchanged(context, id, found);
+    return markSynced(context, id, found);
   }
 
   await context.ledger.patch([id], { pendingHash: undefined });
@@ -39,10 +39,13 @@ export async function checkOriginal(context: Context, id: string): Promise<Origi
 
 /** Writes the revision that the record marks as pending. False when the original refuses it. */
 export async function writeBack(context: Context, id: string, file: HashedBytes): Promise<boolean> {
-  const isWritten = await writeOriginal(context, id, file);
+  if (!(await writeOriginal(context, id, file))) return false;
   // If the mark stays, the next check finds the original whole and clears it.
-  if (isWritten) await bestEffort(() => unchanged(context, id, file));
-  return isWritten;
+  await bestEffort(async () => {
+    await markSynced(context, id, file);
+    await context.copies.prune(context.ledger.document(id));
+  });
+  return true;
 }
 
 /** Finishes the writes that a kill cut short. One that fails is tried again on opening. */
@@ -53,7 +56,7 @@ export async function repairOriginals(context: Context): Promise<void> {
   }
 }
 
-async function unchanged({ ledger }: Context, id: string, file: HashedBytes): Promise<Original> {
+async function markSynced({ ledger }: Context, id: string, file: HashedBytes): Promise<Original> {
   await ledger.patch([id], { syncedHash: file.hash, pendingHash: undefined });
   return { state: 'unchanged', file };
 }
@@ -65,10 +68,12 @@ async function writeOriginal(context: Context, id: string, file: HashedBytes): P
     await context.folderAccess.write(document.originalUri, file.bytes);
     return true;
   } catch {
+    const left = await readOriginal(context, document);
     // The mark lets us write over part of a file, so it stays only if we may have left one.
-    const isUntouched = (await readOriginal(context, document))?.hash === document.syncedHash;
-    if (isUntouched) await bestEffort(() => context.ledger.patch([id], { pendingHash: undefined }));
-    return false;
+    if (left?.hash === document.syncedHash) {
+      await bestEffort(() => context.ledger.patch([id], { pendingHash: undefined }));
+    }
+    return left?.hash === file.hash;
   }
 }
 

@@ -8,20 +8,23 @@ import type { Context } from './context';
 import { dropDraft, readDraft } from './drafts';
 import { checkOriginal } from './originals';
 import { keepApart, switchRevision } from './revisions';
-import type { Contents, Revision } from './types';
+import type { Contents } from './types';
 
 export function createReading(context: Context): Pick<Contents, 'open' | 'read'> {
   const { ledger, inTurn, diagnostics, now } = context;
   return {
     open: (id) =>
       inTurn([id], async () => {
+        const draft = await readDraft(context, id);
         const keptAs = await followOriginal(context, id);
         const { text, hash } = await currentContent(context, id);
-        const draft = await unsavedDraft(context, id, text);
+        // A kill just after a save leaves a draft that says nothing new.
+        const isDraftSaved = draft?.text === text;
+        if (isDraftSaved) await bestEffort(() => dropDraft(context, id));
         // The text does not wait for this write, and still opens on a full disk.
         void bestEffort(() => ledger.patch([id], { lastOpenedAt: now() }));
         diagnostics.track('document_open', { source: ledger.document(id).source });
-        return { text, baseHash: hash, draft, keptAs };
+        return { text, baseHash: hash, draft: isDraftSaved ? null : draft, keptAs };
       }),
 
     read: (id) =>
@@ -56,12 +59,4 @@ async function followOriginal(context: Context, id: string): Promise<DocumentRec
   const theirs = original.state === 'changed' ? original.file : decode(original.file);
   await switchRevision(context, id, theirs, { receivedHash: theirs.hash, syncedHash: theirs.hash });
   return keptAs;
-}
-
-/** A kill just after a save leaves a draft that says nothing new. */
-async function unsavedDraft(context: Context, id: string, text: string): Promise<Revision | null> {
-  const draft = await readDraft(context, id);
-  if (draft?.text !== text) return draft;
-  await bestEffort(() => dropDraft(context, id));
-  return null;
 }

@@ -23,7 +23,7 @@ export const KINDS = ['documents', 'folders', 'grants'] as const;
 export type Kind = (typeof KINDS)[number];
 export type Keys = Partial<Record<Kind, readonly string[]>>;
 
-type Shown = Pick<LibraryState, keyof Snapshot>;
+type Shown = Pick<LibraryState, keyof Snapshot | 'revokedGrants'>;
 
 export const EMPTY_SNAPSHOT: Snapshot = {
   documents: new Map(),
@@ -92,10 +92,12 @@ export function show(snapshot: Snapshot, previous: Shown): Shown {
   const grants = [...snapshot.grants.values()].sort(
     (a, b) => a.grantedAt - b.grantedAt || (a.uri < b.uri ? -1 : 1),
   );
+  const revoked = [...previous.revokedGrants].filter((uri) => snapshot.grants.has(uri));
   return {
     documents: reuse(previous.documents, withItems(snapshot.documents, detached, idOf)),
     folders: reuse(previous.folders, folders),
     grants: reuse(previous.grants, grants),
+    revokedGrants: reuse(previous.revokedGrants, new Set(revoked)),
     settings: reuse(previous.settings, snapshot.settings),
   };
 }
