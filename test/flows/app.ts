@@ -157,7 +157,7 @@ export const test = base.extend<{ app: App; problems: string[] }>({
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(String(error)));
     page.on('console', (message) => {
-      if (message.type() === 'error') problems.push(message.text());
+      if (message.type() === 'error') problems.push(`${message.text()} ${message.location().url}`);
     });
     await context.route(
       ({ href }) => !href.startsWith(baseURL!),

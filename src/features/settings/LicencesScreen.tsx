@@ -35,7 +35,7 @@ export function LicencesScreen(): ReactElement {
               {isOpen && (
                 <Card style={styles.terms}>
                   <Text selectable variant="detail" tone="soft">
-                    {item.text}
+                    {unwrap(item.text)}
                   </Text>
                 </Card>
               )}
@@ -45,6 +45,11 @@ export function LicencesScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+/** Licences come wrapped for a terminal. */
+function unwrap(text: string): string {
+  return text.replace(/(\S) *\n *(?=[\w"(])/g, '$1 ');
 }
 
 const styles = StyleSheet.create({ terms: { borderRadius: 0, borderTopWidth: 0 } });
