@@ -5,7 +5,7 @@ import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js';
 
 import { normalizeLineEnds } from './lines';
 
-export type Encoding = 'utf-8' | 'utf-16le' | 'utf-16be' | 'windows-1252';
+type Encoding = 'utf-8' | 'utf-16le' | 'utf-16be' | 'windows-1252';
 
 /** All that it takes to write a file again, byte for byte. */
 export interface StoredText {

@@ -9,7 +9,7 @@ import type { Arrival } from './intake';
 import type { DocumentChange } from './ledger';
 import { claimDocument } from './reuse';
 
-export interface GrantLinks {
+interface GrantLinks {
   /** The files that are neither in the library nor deleted from it. */
   unknownFiles: FolderEntry[];
   arrivalOf(file: FolderEntry): Arrival;

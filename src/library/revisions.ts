@@ -9,7 +9,7 @@ import type { Context } from './context';
 import { revisionPath } from './copies';
 import type { DocumentChange } from './ledger';
 
-export type NewDocument = DocumentChange & Pick<DocumentRecord, 'displayName' | 'source'>;
+type NewDocument = DocumentChange & Pick<DocumentRecord, 'displayName' | 'source'>;
 
 export async function createDocument(
   { ledger, copies, crypto, now }: Context,

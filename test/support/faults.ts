@@ -1,5 +1,5 @@
 /** How much of a write reaches storage before it goes wrong. */
-export type Reach = 'nothing' | 'part' | 'all';
+type Reach = 'nothing' | 'part' | 'all';
 export const REACHES: Reach[] = ['nothing', 'part', 'all'];
 
 export interface Fault {
