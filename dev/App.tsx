@@ -6,6 +6,7 @@ import { seedSampleLibrary } from './samples/seed';
 import { phone, services } from './services';
 import { loadFolder } from './standIns/folder';
 import { appIsListening } from './standIns/incomingFiles';
+import { nameSheets } from './standIns/sheetNames';
 
 const VISITED = 'dev:visited';
 
@@ -20,6 +21,7 @@ export function App(): ReactNode {
   const [isPrepared, setPrepared] = useState(false);
 
   useEffect(() => {
+    nameSheets();
     void Promise.all([loadFolder(), seedOnce()]).then(() => setPrepared(true));
     void appIsListening.then(() => {
       // In a wide window the parent is the desk around the frame; otherwise it is this window.

@@ -176,3 +176,8 @@ export function chapters(count: number) {
     '\n',
   );
 }
+
+/** The name of a source's or folder's row that has this count. */
+export function group(title: string, count: number) {
+  return new RegExp(`^${title}, (.*, )?${count} files?$`);
+}

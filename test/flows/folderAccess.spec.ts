@@ -1,4 +1,4 @@
-import { expect, test, type App } from './app';
+import { expect, group, test, type App } from './app';
 
 const WEEK = '# Week\n\n- [ ] Bike\n- [ ] Meter\n';
 
@@ -16,7 +16,7 @@ const changeOriginal = (app: App, text: string) =>
 
 async function openWeek(app: App) {
   await app.tap('Add folder access');
-  await app.tap('Notes, 2 files');
+  await app.tap(group('Notes', 2));
   await app.row('Week').click();
   await expect(app.article.locator('h1')).toHaveText('Week');
 }
@@ -27,13 +27,13 @@ test('a granted folder is listed, and listing it again reads only what is new', 
 }) => {
   await app.tap('Add folder access');
   await expect(app.text('Added 2 files from Notes')).toBeVisible();
-  await expect(app.button('Documents, 2 files')).toBeVisible();
+  await expect(app.button(group('Documents', 2))).toBeVisible();
   await app.tab('Recents');
   await expect(app.text('Files you open appear here.')).toBeVisible();
 
   await page.evaluate(() => window.phone.folder.write('New.md', '# New'));
   await app.tab('Library');
-  await expect(app.button('Notes, 3 files')).toBeVisible();
+  await expect(app.button(group('Notes', 3))).toBeVisible();
   expect(await page.evaluate(() => window.phone.folder.contentReads)).toBe(3);
 });
 
@@ -46,11 +46,11 @@ test('a listing says what it left out', async ({ app, page }) => {
 
 test('a revoked grant says so, and one tap repairs it', async ({ app, page }) => {
   await app.tap('Add folder access');
-  await expect(app.button('Notes, 2 files')).toBeVisible();
+  await expect(app.button(group('Notes', 2))).toBeVisible();
   await page.evaluate(() => window.phone.folder.revoke());
   await app.restart();
   await app.tap(/Access removed — grant again/);
-  await expect(app.button('Notes, 2 files')).toBeVisible();
+  await expect(app.button(group('Notes', 2))).toBeVisible();
 });
 
 test('Remove forgets a grant and keeps its Documents', async ({ app }) => {
@@ -59,7 +59,7 @@ test('Remove forgets a grant and keeps its Documents', async ({ app }) => {
   await expect(app.text('Added 2 files')).toBeVisible();
   await app.tap('Remove Notes');
   await app.tab('Library');
-  await expect(app.button('Documents, 2 files')).toBeVisible();
+  await expect(app.button(group('Documents', 2))).toBeVisible();
   await expect(app.heading('Folder access')).toBeHidden();
 });
 
@@ -72,7 +72,7 @@ test('where a grant cannot last, the files are taken in once, and the app says s
   await app.tap('Add folder access');
   await expect(app.dialog).toContainText('copied in once');
   await app.answer('OK');
-  await expect(app.button('Documents, 2 files')).toBeVisible();
+  await expect(app.button(group('Documents', 2))).toBeVisible();
   await expect(app.heading('Folder access')).toBeHidden();
 });
 

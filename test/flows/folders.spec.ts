@@ -1,4 +1,4 @@
-import { expect, test, type App } from './app';
+import { expect, group, test, type App } from './app';
 
 test.beforeEach(({ app }) => app.start());
 
@@ -26,13 +26,13 @@ const expectFolders = (app: App, names: string[]) =>
 test('a new folder shows exactly the two files moved into it (check 6)', async ({ app }) => {
   await app.collect('Intro', 'Shopping', 'Methods');
   await createFolders(app, 'Thesis');
-  await app.tap('Unfiled, 3 files');
+  await app.tap(group('Unfiled', 3));
   await move(app, ['Intro', 'Methods'], 'Thesis');
   await app.expectFiles(['Shopping']);
 
   await app.tap('Back');
-  await expect(app.button('Thesis, 2 files')).toContainText('Methods');
-  await app.tap('Thesis, 2 files');
+  await expect(app.button(group('Thesis', 2))).toContainText('Methods');
+  await app.tap(group('Thesis', 2));
   await app.expectFiles(['Methods', 'Intro']);
 });
 
@@ -71,20 +71,20 @@ test('a name that cannot be stored stays in the dialog', async ({ app }) => {
 
 test('a long press renames and recolours a folder', async ({ app, page }) => {
   await createFolders(app, 'Thesis');
-  await app.hold(app.button('Thesis, 0 files'));
+  await app.hold(app.button(group('Thesis', 0)));
   await app.menuItem('Rename').click();
   await app.dialog.getByRole('textbox').fill('THESIS');
   await app.choose('pink');
   await app.answer('Save');
 
-  await app.tap('THESIS, 0 files');
+  await app.tap(group('THESIS', 0));
   await app.menu('Change colour');
   await expect(page.getByRole('radio', { name: 'pink' })).toBeChecked();
 });
 
 test('folders are reordered by arrows and by drag, and stay so', async ({ app, page }) => {
   await createFolders(app, 'Alpha', 'Beta', 'Gamma');
-  await app.hold(app.button('Alpha, 0 files'));
+  await app.hold(app.button(group('Alpha', 0)));
   await app.menuItem('Reorder folders').click();
   await app.tap('Move down: Alpha');
   await expect(app.button('Move up: Beta')).toBeDisabled();
@@ -108,12 +108,12 @@ test('the Reader files a document in two taps, and marks its folder', async ({ a
   await createFolders(app, 'Thesis');
   await app.open('Intro');
   await app.tap('Move to folder, now in Unfiled');
-  await app.answer('Thesis, 0 files');
+  await app.answer(group('Thesis', 0));
   await expect(app.button('Move to folder, now in Thesis')).toBeVisible();
 
   await app.menu('Move to folder');
   await expect(app.button('Thesis, current folder')).toBeVisible();
-  await app.answer('Unfiled, 0 files');
+  await app.answer(group('Unfiled', 0));
   await expect(app.button('Move to folder, now in Unfiled')).toBeVisible();
 });
 
@@ -144,7 +144,7 @@ test("Undo restores each file's own earlier place", async ({ app }) => {
 test('an empty folder takes files from the library and from Import', async ({ app }) => {
   await app.collect('Intro', 'Shopping', 'Methods');
   await createFolders(app, 'Thesis');
-  await app.tap('Thesis, 0 files');
+  await app.tap(group('Thesis', 0));
   await expect(app.text('This folder is empty')).toBeVisible();
 
   await app.button('Add files').last().click();
@@ -162,20 +162,20 @@ test('an empty folder takes files from the library and from Import', async ({ ap
 test('deleting a folder asks, unfiles its files, and can be undone', async ({ app }) => {
   await app.collect('Intro', 'Methods');
   await createFolders(app, 'Thesis');
-  await app.tap('Unfiled, 2 files');
+  await app.tap(group('Unfiled', 2));
   await move(app, ['Intro', 'Methods'], 'Thesis');
   await app.tap('Back');
-  await app.tap('Thesis, 2 files');
+  await app.tap(group('Thesis', 2));
 
   await app.menu('Delete folder');
   await expect(app.dialog).toContainText('2 files will become Unfiled. No file is deleted.');
   await app.answer('Delete');
-  await expect(app.button('Unfiled, 2 files')).toBeVisible();
+  await expect(app.button(group('Unfiled', 2))).toBeVisible();
   await expectFolders(app, []);
 
   await expect(app.text('Moved')).toBeHidden();
   await app.tap('Undo');
-  await expect(app.button('Thesis, 2 files')).toBeVisible();
+  await expect(app.button(group('Thesis', 2))).toBeVisible();
 });
 
 test('a move that cannot be stored shows an error, and moves nothing', async ({ app }) => {
@@ -183,14 +183,14 @@ test('a move that cannot be stored shows an error, and moves nothing', async ({ 
   await app.open('Intro');
   await app.setFault('recordWrite', 'fail');
   await app.menu('Move to folder');
-  await app.answer('Thesis, 0 files');
+  await app.answer(group('Thesis', 0));
   await expect(app.text("Couldn't save the change")).toBeVisible();
   await expect(app.button('Move to folder, now in Unfiled')).toBeVisible();
 });
 
 test('Back leaves a selection before it leaves the list', async ({ app }) => {
   await app.collect('Intro', 'Methods');
-  await app.tap('WhatsApp, 2 files');
+  await app.tap(group('WhatsApp', 2));
   await app.hold(app.row('Intro'));
   await app.tap('Select all');
   await expect(app.heading('2 selected')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, test } from './app';
+import { expect, group, test } from './app';
 
 test.beforeEach(({ app }) => app.start());
 
@@ -13,7 +13,7 @@ test('an attachment opens rendered, and is listed under WhatsApp and Today (chec
   await expect(app.text('WhatsApp')).toBeVisible();
 
   await app.tap('Back');
-  await app.tap('WhatsApp, 1 file');
+  await app.tap(group('WhatsApp', 1));
   await expect(app.heading('Today')).toBeVisible();
   await app.expectFiles(['Trip plan']);
 });
@@ -53,7 +53,7 @@ test('importing several files takes the good ones, and names the others', async 
   await expect(app.dialog).toContainText('Imported 2 of 3 files');
   await expect(app.dialog).toContainText("photo.md: This isn't a Markdown or text file");
   await app.answer('OK');
-  await app.tap('Downloads, 2 files');
+  await app.tap(group('Downloads', 2));
   await app.expectFiles(['two', 'one']);
 });
 
@@ -130,6 +130,6 @@ test('a damaged record is reported, and the rest of the library opens', async ({
   });
   await app.restart();
   await expect(app.text("Couldn't read 1 record")).toBeVisible();
-  await app.tap('WhatsApp, 1 file');
+  await app.tap(group('WhatsApp', 1));
   await app.expectFiles(['Sound']);
 });

@@ -1,4 +1,4 @@
-import { expect, test } from './app';
+import { expect, group, test } from './app';
 
 test.use({ timezoneId: 'Europe/Lisbon' });
 
@@ -31,7 +31,7 @@ test('deleting three of five leaves two, and every original (check 7)', async ({
   await app.start();
   await page.evaluate((texts) => window.phone.folder.fill(texts), files);
   await app.tap('Add folder access');
-  await app.tap('Notes, 5 files');
+  await app.tap(group('Notes', 5));
   for (const name of names) {
     await app.row(name).click();
     await expect(app.article.locator('h1')).toHaveText(name);

@@ -16,12 +16,13 @@ interface Props extends Pick<ComponentProps<typeof Row>, 'place' | 'hold'> {
 /** A source, folder or grant, with its count and its latest file. */
 export function GroupRow({ look, summary, href, ...row }: Props): ReactElement {
   const count = summary?.count ?? 0;
+  const latest = summary?.first.displayName ?? 'No files';
   return (
     <Row
       {...look}
       {...row}
-      aria-label={`${look.title}, ${counted(count, 'file')}`}
-      detail={summary?.first.displayName ?? 'No files'}
+      aria-label={`${look.title}, ${latest}, ${counted(count, 'file')}`}
+      detail={latest}
       trailing={<RowValue value={formatCount(count)} leadsOn />}
       onPress={() => router.navigate(href)}
     />
