@@ -19,7 +19,7 @@ export interface Preview {
 export async function startPreview(port = 0): Promise<Preview> {
   const build = mkdtempSync(join(tmpdir(), 'uncrease-preview-'));
   process.once('exit', () => rmSync(build, { recursive: true, force: true }));
-  await runExpo('export', 'dev', '--platform', 'web', '--output-dir', build);
+  await runExpo('export', '--platform', 'web', '--output-dir', build, 'dev');
 
   const serveBuild = sirv(build, { single: true, dotfiles: true, etag: true });
   const server = createServer((request, response) =>
