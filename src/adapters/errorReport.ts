@@ -26,14 +26,13 @@ export function reportError(error: unknown): ErrorReport {
 }
 
 function framesOf({ stack = '', message }: Error): ErrorReport['frames'] {
-  // A stack opens with the message, whose own lines can look like frames.
-  const messageStart = stack.indexOf(message);
-  if (messageStart < 0) return [];
+  // A stack opens with the type and the message, whose own lines can look like frames.
+  const afterType = stack.replace(/^\w+:? ?/, '');
+  if (!afterType.startsWith(`${message}\n`)) return [];
 
-  return parse(stack.slice(messageStart + message.length)).flatMap(
-    ({ file, lineNumber, column }) =>
-      lineNumber === null || column === null || file?.endsWith('InternalBytecode.js')
-        ? []
-        : [{ line: lineNumber, column }],
+  return parse(afterType.slice(message.length)).flatMap(({ file, lineNumber: line, column }) =>
+    line === null || column === null || file?.endsWith('InternalBytecode.js')
+      ? []
+      : [{ line, column }],
   );
 }
