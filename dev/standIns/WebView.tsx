@@ -10,6 +10,7 @@ import {
 
 import type { WebViewProps } from '@/core/webView';
 
+import { pressEscape } from './backButton';
 import { addPinch } from './pinch';
 
 type ToFrame = { message: string } | { script: string };
@@ -42,11 +43,9 @@ function deliver(page: Document, delivery: ToFrame): void {
 
 /** Escape plays the back button, which works wherever the focus is. */
 function forwardEscape(page: Document): void {
-  for (const type of ['keydown', 'keyup'] as const) {
-    page.addEventListener(type, ({ key }) => {
-      if (key === 'Escape') document.dispatchEvent(new KeyboardEvent(type, { key }));
-    });
-  }
+  page.addEventListener('keydown', ({ key }) => {
+    if (key === 'Escape') pressEscape();
+  });
 }
 
 export function WebView(props: WebViewProps): ReactNode {

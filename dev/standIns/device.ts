@@ -1,22 +1,12 @@
 import { device as realDevice } from '@/adapters/device';
 import type { Device, Weekday } from '@/core/device';
 
+import { interceptBack } from './backButton';
+
 export const openedLinks: string[] = [];
 export const copiedTexts: string[] = [];
 export const requestedImages: string[] = [];
 export const servedImages = new Map<string, string | null>();
-
-const backHandlers: (() => void)[] = [];
-
-// Escape plays the back button: an open sheet or dialog takes it, else the latest handler.
-window.addEventListener(
-  'keydown',
-  (event) => {
-    if (event.key !== 'Escape' || document.querySelector('[role=dialog], [aria-modal]')) return;
-    backHandlers.at(-1)?.();
-  },
-  { capture: true },
-);
 
 /** The real device wherever a browser can play it, keeping a record of what it was asked. */
 export const device: Device = {
@@ -55,10 +45,7 @@ export const device: Device = {
     localStorage.setItem('dev:ground', style.cssText);
   },
 
-  interceptBack(onBack) {
-    backHandlers.push(onBack);
-    return () => void backHandlers.splice(backHandlers.lastIndexOf(onBack), 1);
-  },
+  interceptBack,
 
   watchUncaughtErrors(onError) {
     // The browser's own notices, such as a ResizeObserver's, carry no error.
