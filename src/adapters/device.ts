@@ -63,8 +63,8 @@ export const device: Device = {
     const systemHandler = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error: unknown, isFatal = false) => {
       onError(error, isFatal);
-      // Passed on as fatal, it would end the process before the person could carry on.
-      systemHandler(error, false);
+      // In a release, React Native would log the message, which can hold a URI, and then quit.
+      if (__DEV__) systemHandler(error, false);
     });
     return () => ErrorUtils.setGlobalHandler(systemHandler);
   },

@@ -41,6 +41,7 @@ export function createDiagnostics(send: Send | null, batchDelayMs = BATCH_DELAY_
     if (!send || !isEnabled || queue.length >= MAX_QUEUED) return;
     queue.push(event);
     timer ??= setTimeout(flush, batchDelayMs);
+    if (queue.length === MAX_QUEUED) void flush();
   }
 
   // Timers stop in the background, and most visits end before the batch is due.

@@ -47,6 +47,15 @@ describe('the queue', () => {
     expect(batches()).toEqual([['error'], ['find_open']]);
   });
 
+  test('sends a full queue at once, so that an error after it is not dropped', async () => {
+    const diagnostics = enabled(send);
+    for (let count = 0; count < 100; count++) diagnostics.track('task_toggle', {});
+    diagnostics.recordError(new Error());
+
+    await jest.advanceTimersByTimeAsync(0);
+    expect(batches()).toEqual([Array(100).fill('task_toggle'), ['error']]);
+  });
+
   test('is off until the setting is known, and drops what it holds when turned off', async () => {
     const diagnostics = createDiagnostics(send);
     diagnostics.recordError(new Error());
