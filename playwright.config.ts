@@ -26,5 +26,12 @@ export default defineConfig({
   ],
   webServer: process.env.APP_URL
     ? undefined
-    : { command: 'npm run preview', url: baseURL, env: { PORT }, timeout: 600_000 },
+    : {
+        command: 'npm run preview',
+        url: baseURL,
+        env: { PORT },
+        timeout: 600_000,
+        // Lets the preview delete its build.
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 5_000 },
+      },
 });

@@ -24,8 +24,9 @@ export function App(): ReactNode {
     nameSheets();
     void Promise.all([loadFolder(), seedOnce()]).then(() => setPrepared(true));
     void appIsListening.then(() => {
-      // In a wide window the parent is the desk around the frame; otherwise it is this window.
-      window.phone = window.parent.phone = phone;
+      window.phone = phone;
+      // In a wide window, the desk around the frame has it too.
+      if (window.frameElement) window.parent.phone = phone;
     });
   }, []);
 
