@@ -60,7 +60,7 @@ export function NameDialog<Result>(props: Props<Result>): ReactElement {
           placeholder={fieldLabel}
           placeholderTextColor={colors.faint}
           cursorColor={colors.accent}
-          defaultValue={initialName}
+          value={name}
           onChangeText={setTyped}
           onSubmitEditing={submit}
           submitBehavior="submit"

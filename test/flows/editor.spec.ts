@@ -138,6 +138,15 @@ test('a failed Save keeps the text, and works when tried again', async ({ app })
   await expect(app.article.locator('h1')).toHaveText('New');
 });
 
+test('typing carries on across a change of theme', async ({ app, page }) => {
+  await edit(app, 'end');
+  await page.keyboard.type('before ');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(input(app)).toHaveCSS('color', 'rgb(17, 17, 19)');
+  await page.keyboard.type('after ');
+  await expect(input(app)).toHaveValue('before after end');
+});
+
 test('leaving with no changes asks nothing', async ({ app }) => {
   await edit(app, '# Old');
   await app.tap('Discard');

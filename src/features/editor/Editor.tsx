@@ -30,11 +30,9 @@ export function Editor({ document, start, line }: Props): ReactElement {
   const preview = usePreview(life.page, draft.text, line);
   const { isSaving, save } = useLeaving(document.id, draft, preview.currentLine);
 
-  const [input, setInput] = useState(() => {
-    const { text } = start.draft ?? start.stored;
-    return { key: 0, text, cursor: Math.max(0, lineStart(text, Math.floor(line))) };
-  });
-  const cursor = useRef(input.cursor);
+  const [startOffset] = useState(() => Math.max(0, lineStart(draft.text(), Math.floor(line))));
+  const cursor = useRef(startOffset);
+  const [tickCount, setTickCount] = useState(0);
 
   // The input keeps its own text, so a tick in the preview has to give it a fresh start.
   usePageEvent(life.page, 'taskToggle', (task) => {
@@ -44,7 +42,7 @@ export function Editor({ document, start, line }: Props): ReactElement {
     draft.change(text);
     preview.update();
     cursor.current = lineStart(text, task.line);
-    setInput(({ key }) => ({ key: key + 1, text, cursor: cursor.current }));
+    setTickCount((count) => count + 1);
   });
 
   function type(text: string): void {
@@ -72,8 +70,8 @@ export function Editor({ document, start, line }: Props): ReactElement {
         startsWithSource={editorOnTop}
         source={
           <SourceInput
-            key={input.key}
-            initial={input}
+            key={tickCount}
+            current={() => ({ text: draft.text(), cursor: cursor.current })}
             readOnly={isSaving}
             onChangeText={type}
             onMoveCursor={moveCursor}

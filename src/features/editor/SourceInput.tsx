@@ -1,30 +1,28 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 
 import { space, typography } from '@/theme/tokens';
 import { themedStyles, useTheme } from '@/theme/useTheme';
 
 interface Props {
-  /** Read once. A controlled input would send the whole text back to the system on every key. */
-  initial: { text: string; cursor: number };
+  /** Read only on mounting. A controlled input would send the whole text back on every key. */
+  current(): { text: string; cursor: number };
   readOnly: boolean;
   onChangeText(text: string): void;
   onMoveCursor(cursor: number): void;
 }
 
-export function SourceInput({
-  initial,
-  readOnly,
-  onChangeText,
-  onMoveCursor,
-}: Props): ReactElement {
+export function SourceInput(props: Props): ReactElement {
+  // A native input goes back to its default text when its colour or size changes.
+  return <Input key={`${useTheme().scheme} ${useWindowDimensions().fontScale}`} {...props} />;
+}
+
+function Input({ current, readOnly, onChangeText, onMoveCursor }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const input = useRef<TextInput>(null);
-  const [startAt, setStartAt] = useState<{ start: number; end: number } | undefined>({
-    start: initial.cursor,
-    end: initial.cursor,
-  });
+  const [{ text, cursor }] = useState(current);
+  const [isCursorPlaced, setIsCursorPlaced] = useState(false);
 
   // Unlike autoFocus, this comes after the cursor is placed, and so scrolls to it.
   useEffect(() => input.current?.focus(), []);
@@ -34,10 +32,10 @@ export function SourceInput({
       ref={input}
       aria-label="Markdown text"
       multiline
-      defaultValue={initial.text}
-      selection={startAt}
+      defaultValue={text}
+      selection={isCursorPlaced ? undefined : { start: cursor, end: cursor }}
       readOnly={readOnly}
-      onFocus={() => setStartAt(undefined)}
+      onFocus={() => setIsCursorPlaced(true)}
       onChangeText={onChangeText}
       onSelectionChange={({ nativeEvent }) => onMoveCursor(nativeEvent.selection.end)}
       autoCapitalize="none"
@@ -61,7 +59,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 20,
     paddingVertical: space.m,
     color: colors.ink,
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
     verticalAlign: 'top',
     outlineStyle: 'solid',
     outlineWidth: 0,

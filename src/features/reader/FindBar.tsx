@@ -21,8 +21,9 @@ interface Props {
 /** Takes the title bar's place, where the keyboard cannot cover it. */
 export function FindBar({ page, onClose }: Props): ReactElement {
   const { diagnostics } = useServices();
-  const [hasQuery, setHasQuery] = useState(false);
+  const [query, setQuery] = useState('');
   const [found, setFound] = useState<PageEvent<'found'>>();
+  const hasQuery = query !== '';
   const hasMatches = hasQuery && Boolean(found?.count);
 
   useBackButton(true, onClose);
@@ -32,9 +33,9 @@ export function FindBar({ page, onClose }: Props): ReactElement {
     return () => page.send({ type: 'find', query: '' });
   }, [diagnostics, page]);
 
-  function find(query: string): void {
-    setHasQuery(query !== '');
-    page.send({ type: 'find', query });
+  function find(typed: string): void {
+    setQuery(typed);
+    page.send({ type: 'find', query: typed });
   }
 
   const stepBy = (step: 1 | -1) => () => page.send({ type: 'findStep', step });
@@ -44,6 +45,7 @@ export function FindBar({ page, onClose }: Props): ReactElement {
       <CloseButton onPress={onClose} />
       <SearchField
         label="Find"
+        value={query}
         onChangeText={find}
         onSubmitEditing={stepBy(1)}
         trailing={
