@@ -11,5 +11,11 @@ export function linkDestination(link: string): LinkDestination | null {
   if (!URL.canParse(link)) return null;
   const { href: url, protocol, host, pathname } = new URL(link);
   if (protocol === 'mailto:') return { url, place: pathname, isMail: true };
-  return ['http:', 'https:'].includes(protocol) ? { url, place: host, isMail: false } : null;
+  if (protocol !== 'http:' && protocol !== 'https:') return null;
+  return { url: escaped(url), place: escaped(host), isMail: false };
+}
+
+/** A phone's URL parser leaves look-alike and invisible letters in a host as they are. */
+function escaped(text: string): string {
+  return text.replace(/[^ -~]+/g, encodeURI);
 }
