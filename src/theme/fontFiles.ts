@@ -2,7 +2,6 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 
 import { fonts } from './tokens';
 
@@ -11,5 +10,5 @@ export const fontFiles = {
   [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
   [fonts.bold]: Inter_700Bold,
-  [fonts.mono]: JetBrainsMono_400Regular,
+  [fonts.mono]: require('@/generated/mono.ttf'),
 };
