@@ -81,11 +81,11 @@ async function readOriginal(
   { folderAccess, crypto }: Context,
   { originalUri }: DocumentRecord,
 ): Promise<HashedBytes | null> {
-  try {
-    return originalUri === null ? null : await readBytes(folderAccess.file(originalUri), crypto);
-  } catch {
-    return null;
-  }
+  if (originalUri === null) return null;
+  const file = folderAccess.file(originalUri);
+  const found = await readBytes(file, crypto).catch(() => null);
+  await bestEffort(() => file.release());
+  return found;
 }
 
 /** The pending revision, where the original holds nothing but what writing it left behind. */
