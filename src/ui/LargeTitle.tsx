@@ -17,7 +17,13 @@ export function LargeTitle({ title, actions, children }: Props): ReactElement {
   return (
     <View style={styles.head}>
       <View style={styles.line}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}

@@ -5,7 +5,7 @@ import { radius, space, type Tone } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 
 import { panel } from './surfaces';
-import { BAR_TEXT_GROWTH, Text } from './Text';
+import { Text } from './Text';
 import { Tile, type TileLook } from './Tile';
 
 /** Where a row stands in its card. Rows draw the card themselves, so that lists can recycle them. */
@@ -18,6 +18,7 @@ export function rowPlace(index: number, count: number): RowPlace {
 }
 
 export const ROW_HEIGHT = 53;
+const LARGE_TEXT = 1.4;
 
 interface Props extends Pick<
   PressableProps,
@@ -57,11 +58,13 @@ export function Row(props: Props): ReactElement {
     ...press
   } = props;
   const styles = useStyles();
-  const lines = useWindowDimensions().fontScale > BAR_TEXT_GROWTH ? 2 : 1;
+  // Large text gets a second line, and the tile's room.
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
+  const lines = hasLargeText ? 2 : 1;
   const body = [styles.body, Boolean(control) && styles.beforeControl];
   const content = (
     <>
-      {tile && <Tile glyph={tile.glyph} tone={tile.tone} />}
+      {tile && !hasLargeText && <Tile glyph={tile.glyph} tone={tile.tone} />}
       <View style={[styles.lines, { paddingStart: indent * space.l }]}>
         <Text variant="row" tone={titleTone} numberOfLines={lines}>
           {title}

@@ -26,11 +26,13 @@ export function SectionLabel({
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
     alignItems: 'center',
     paddingTop: 20,
     paddingBottom: space.s,
     paddingStart: space.l,
   },
   withAction: { paddingTop: space.m },
-  title: { flex: 1, textTransform: 'uppercase' },
+  title: { flexGrow: 1, flexShrink: 1, textTransform: 'uppercase' },
 });

@@ -51,6 +51,8 @@ export function ToastHost(): ReactElement {
       position="bottom-center"
       offset={Math.max(bottom + BOTTOM_OFFSET, keyboardHeight + space.l)}
       visibleToasts={1}
+      // That overlay would hide the rest of the screen from VoiceOver.
+      fullWindowOverlay={false}
       swipeToDismissDirection="left"
       animation={ANIMATION}
     />

@@ -41,7 +41,7 @@ test('a listing says what it left out', async ({ app, page }) => {
   await page.evaluate(() => window.phone.folder.write('node_modules/x/README.md', '# x'));
   await app.tap('Add folder access');
   await app.tap('Details');
-  await expect(app.dialog).toContainText('Skipped 1 folder: hidden, or node_modules.');
+  await expect(app.dialog).toContainText('Skipped 1 folder: hidden, unreadable or node_modules.');
 });
 
 test('a revoked grant says so, and one tap repairs it', async ({ app, page }) => {

@@ -22,7 +22,7 @@ export function SourceScreen(): ReactElement {
         <EmptyState
           {...tile}
           title="No files here"
-          hint="Files that you open from here will appear again."
+          hint="New files from this source will be listed here."
         />
       }
     />

@@ -15,8 +15,8 @@ export function counted(count: number, noun: 'file' | 'folder' | 'record'): stri
 export function formatSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / 1024);
   return kilobytes < 1000
-    ? `${formatCount(kilobytes)} KB`
-    : `${tenths.format(kilobytes / 1024)} MB`;
+    ? `${formatCount(kilobytes)}\u00a0KB`
+    : `${tenths.format(kilobytes / 1024)}\u00a0MB`;
 }
 
 const DATE_DETAIL: Record<DateSection, Intl.DateTimeFormatOptions> = {

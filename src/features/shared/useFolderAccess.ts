@@ -60,7 +60,8 @@ function omissions({ leftOut }: ListingReport): string[] {
   return [
     refusedFiles > 0 &&
       `Skipped ${counted(refusedFiles, 'file')}: too large, unreadable or not text.`,
-    skippedFolders > 0 && `Skipped ${counted(skippedFolders, 'folder')}: hidden, or node_modules.`,
+    skippedFolders > 0 &&
+      `Skipped ${counted(skippedFolders, 'folder')}: hidden, unreadable or node_modules.`,
     foldersTooDeep > 0 && `Skipped ${counted(foldersTooDeep, 'folder')} more than 5 levels deep.`,
     overFileLimit && `Stopped after the first ${counted(2000, 'file')}.`,
   ].filter((line) => line !== false);

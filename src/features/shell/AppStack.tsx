@@ -14,16 +14,11 @@ export function AppStack(): ReactElement {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* Only the edge swipes back, because tables, code and diagrams move sideways. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="(tabs)" />
-        {/* Only the edge swipes back, because tables and code scroll sideways. */}
-        <Stack.Screen name="reader" options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="editor" options={{ fullScreenGestureEnabled: false }} />
-        {/* The Reader stays laid out beneath, so it cannot lose its place. */}
-        <Stack.Screen
-          name="diagram"
-          options={{ presentation: 'transparentModal', animation: 'fade' }}
-        />
+        {/* Not a modal: iOS could present no dialog over one. */}
+        <Stack.Screen name="diagram" options={{ animation: 'fade' }} />
       </Stack>
       <OverlayHost />
       <ToastHost />

@@ -24,6 +24,7 @@ export class CrashGuard extends Component<Props, State> {
 
   override componentDidCatch(error: unknown): void {
     this.props.diagnostics.recordError(error);
+    this.props.device.hideSplash();
   }
 
   override componentDidMount(): void {
