@@ -10,6 +10,8 @@ const NEARLY_ONE = 0.96;
 /** How many screens wide the column is. */
 let columnWidth = 1;
 
+export const isColumnWide = (): boolean => columnWidth > 1;
+
 function sizePage(screens: number): void {
   const { style } = document.documentElement;
   style.width = screens > 1 ? `${screens * 100}vw` : '';
@@ -17,9 +19,27 @@ function sizePage(screens: number): void {
   document.body.style.width = screens > 1 ? `${columnWidth * 100}vw` : '';
 }
 
+/**
+ * Chromium zooms out only within its layout viewport, so it would hold the top of the screen still
+ * and not the fingers. This slides that viewport up around them, and leaves the view where it is.
+ */
+function makeRoomAbove(fingersAt: number): void {
+  if (!visualViewport || innerHeight <= visualViewport.height + 1) return;
+  const { pageTop, pageLeft, offsetTop, scale } = visualViewport;
+  const room = Math.min((fingersAt - pageTop) * (scale / PAGE_ZOOM.min - 1), pageTop);
+
+  // `scrollIntoView` moves the view inside the layout viewport, and `scrollBy` moves the two as one.
+  const marker = document.body.appendChild(document.createElement('div'));
+  marker.style.cssText = `position:absolute;left:${pageLeft + 1}px;top:${pageTop + Math.floor(room - offsetTop)}px`;
+  marker.scrollIntoView();
+  marker.remove();
+  scrollViewTo(pageTop);
+}
+
 /** Makes the page larger than its column, which moves nothing. */
-export function allowZoomingOut(): void {
+export function allowZoomingOut(fingersAt: number): void {
   sizePage(1 / PAGE_ZOOM.min);
+  makeRoomAbove(fingersAt);
 }
 
 /** Below 1× the column widens to fill the screen. `held` keeps its height on the screen. */

@@ -3,10 +3,10 @@
 import { PAGE_ZOOM } from '@/core/webView';
 
 import { afterPaint } from '../schedule';
-import { allowZoomingOut, fitColumn } from './column';
+import { allowZoomingOut, fitColumn, isColumnWide } from './column';
 
 const STEPS = [PAGE_ZOOM.min, 0.75, 1, 1.5, 2, 3, PAGE_ZOOM.max];
-/** The scale goes on changing after the fingers lift, while iOS springs back from a limit. */
+/** The page hears of the last scale a little after the fingers lift. */
 const SETTLE_MS = 80;
 
 let isPinching = false;
@@ -37,7 +37,7 @@ function countFingers({ touches: [one, other] }: TouchEvent): void {
   if (one && other && !isPinching) {
     isPinching = true;
     underFingers = contentAt((one.clientX + other.clientX) / 2, (one.clientY + other.clientY) / 2);
-    allowZoomingOut();
+    allowZoomingOut((one.pageY + other.pageY) / 2);
   } else if (!one && isPinching) {
     isPinching = false;
     settleSoon();
@@ -71,6 +71,7 @@ export function startZoom(): void {
   for (const type of ['touchstart', 'touchend', 'touchcancel'] as const) {
     addEventListener(type, countFingers, { passive: true });
   }
-  // A double tap zooms too.
-  visualViewport?.addEventListener('resize', settleSoon);
+  // A double tap can zoom back in. Only a pinch may start the widening, because a WebView that is
+  // still being laid out may report any scale.
+  visualViewport?.addEventListener('resize', () => isColumnWide() && settleSoon());
 }
