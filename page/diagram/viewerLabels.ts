@@ -63,6 +63,7 @@ function convertRun(run: SVGTextContentElement, transform: Attributes, drop: num
       ...placement(words, style.textAnchor, extent),
       y: baseline,
       'font-size': size,
+      'letter-spacing': parseFloat(style.letterSpacing) || null,
       'font-family': style.fontFamily.includes('monospace') && 'monospace',
       'font-weight': Number(style.fontWeight) > 500 && 'bold',
       'font-style': style.fontStyle !== 'normal' && 'italic',

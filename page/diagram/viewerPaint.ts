@@ -21,9 +21,21 @@ export function create(
   return element;
 }
 
+function outermostSvg(element: SVGElement): SVGSVGElement {
+  return element.ownerSVGElement
+    ? outermostSvg(element.ownerSVGElement)
+    : (element as SVGSVGElement);
+}
+
+const toScreen = (element: SVGGraphicsElement): DOMMatrix =>
+  DOMMatrix.fromMatrix(element.getScreenCTM() ?? {});
+
 /** From the element's own coordinates to the drawing's, whose top left corner is 0 0. */
 export function transformOf(element: SVGGraphicsElement): Attributes {
-  const { a, b, c, d, e, f } = element.getCTM() ?? new DOMMatrix();
+  const svg = outermostSvg(element);
+  const corner = svg.viewBox.baseVal;
+  const fromScreen = toScreen(svg).translate(corner.x, corner.y).inverse();
+  const { a, b, c, d, e, f } = fromScreen.multiply(toScreen(element));
   const matrix = [a, b, c, d, e, f].map(rounded).join(' ');
   return { transform: matrix !== '1 0 0 1 0 0' && `matrix(${matrix})` };
 }

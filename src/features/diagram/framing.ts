@@ -12,11 +12,14 @@ export interface Size {
   height: number;
 }
 
-/** The zoom and the pan. */
-export interface Camera {
-  scale: number;
+export interface Point {
   x: number;
   y: number;
+}
+
+/** The zoom and the pan. */
+export interface Camera extends Point {
+  scale: number;
 }
 
 export const WHOLE_DIAGRAM: Camera = { scale: MIN_SCALE, x: 0, y: 0 };

@@ -20,8 +20,10 @@ import {
   WHOLE_DIAGRAM,
   type Camera,
   type Framing,
+  type Point,
 } from './framing';
 
+const MIDDLE: Point = { x: 0, y: 0 };
 const GLIDE = { duration: motion.long, easing: Easing.bezier(...motion.curve) };
 /** Further than this, two quick touches are two flicks and not a double tap. */
 const TAP_DISTANCE = 24;
@@ -33,21 +35,15 @@ export interface CameraControls {
   reset(): void;
 }
 
-/** Zooms so that what is at (`focusX`, `focusY`) stays there, as far as the limits allow. */
-function zoomed(
-  framing: Framing,
-  from: Camera,
-  to: number,
-  focusX: number,
-  focusY: number,
-): Camera {
+/** Zooms so that what is at `focus` stays there, as far as the limits allow. */
+function zoomed(framing: Framing, from: Camera, to: number, focus: Point): Camera {
   'worklet';
   const scale = clamp(to, MIN_SCALE, MAX_SCALE);
   const limits = panLimits(framing, scale);
   return {
     scale,
-    x: clamp(focusX - ((focusX - from.x) * scale) / from.scale, limits.x[0], limits.x[1]),
-    y: clamp(focusY - ((focusY - from.y) * scale) / from.scale, limits.y[0], limits.y[1]),
+    x: clamp(focus.x - ((focus.x - from.x) * scale) / from.scale, limits.x[0], limits.x[1]),
+    y: clamp(focus.y - ((focus.y - from.y) * scale) / from.scale, limits.y[0], limits.y[1]),
   };
 }
 
@@ -56,6 +52,7 @@ export function useCamera(framing: Framing): CameraControls {
   const scale = useSharedValue(MIN_SCALE);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
+  const focus = useSharedValue(MIDDLE);
   /** Where a glide will end, so that quick presses of a button add up. */
   const goal = useSharedValue(MIN_SCALE);
   const camera = useDerivedValue(() => ({ scale: scale.get(), x: x.get(), y: y.get() }));
@@ -83,10 +80,15 @@ export function useCamera(framing: Framing): CameraControls {
       y.set(withTiming(next.y, GLIDE));
     };
 
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      const to = scale.get() * scaleChange;
-      moveTo(zoomed(framing, shifted(0, 0), to, focalX - width / 2, focalY - height / 2));
-    });
+    const pinch = Gesture.Pinch()
+      // Touches are relative to the stage on every platform, which a pinch's `focalX` is not.
+      .onTouchesMove(({ allTouches: [one, other] }) => {
+        if (!one || !other) return;
+        focus.set({ x: (one.x + other.x - width) / 2, y: (one.y + other.y - height) / 2 });
+      })
+      .onChange(({ scaleChange }) => {
+        moveTo(zoomed(framing, shifted(0, 0), scale.get() * scaleChange, focus.get()));
+      });
     const pan = Gesture.Pan()
       .averageTouches(true)
       .onBegin(() => {
@@ -96,7 +98,7 @@ export function useCamera(framing: Framing): CameraControls {
         cancelAnimation(y);
       })
       .onChange(({ changeX, changeY }) => {
-        moveTo(zoomed(framing, shifted(changeX, changeY), scale.get(), 0, 0));
+        moveTo(zoomed(framing, shifted(changeX, changeY), scale.get(), MIDDLE));
       })
       .onEnd(({ velocityX, velocityY }) => {
         const limits = panLimits(framing, scale.get());
@@ -112,7 +114,7 @@ export function useCamera(framing: Framing): CameraControls {
       camera,
       gesture: Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan)),
       zoomBy: (factor) =>
-        glideTo(zoomed(framing, shifted(0, 0), goal.get() * factor, 0, -framing.lift)),
+        glideTo(zoomed(framing, shifted(0, 0), goal.get() * factor, { x: 0, y: -framing.lift })),
       reset: () => glideTo(WHOLE_DIAGRAM),
     };
   }, [camera, framing, goal, scale, x, y]);
