@@ -1,7 +1,7 @@
 /** In pixels. Android's WebView draws nothing smaller, and nobody could read it on paper. */
 const SMALLEST_TEXT = 8;
 /** An address or a hash, which may be broken anywhere. */
-const LONG_WORD = /[!-~]{32}/;
+const LONG_WORD = /\S{32}/;
 
 const overflowOf = (table: HTMLTableElement, frame: Element): number =>
   table.offsetWidth / frame.clientWidth;

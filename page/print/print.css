@@ -31,12 +31,6 @@ h3 {
   font-size: 15.5px;
 }
 
-p,
-li {
-  orphans: 2;
-  widows: 2;
-}
-
 tr,
 img,
 figure:not(.broken),
@@ -86,6 +80,19 @@ img {
   max-height: calc(var(--paper-height) - var(--lead-in, 120px) - 64px);
 }
 
+/* Positioned boxes are painted last, which would put their text out of order in a selection. */
+.code,
+li.task,
+summary,
+sup > a,
+.diagram:not(.broken) {
+  position: static;
+}
+
+sup > a::after {
+  display: none;
+}
+
 /* Nothing scrolls on paper, and what could scroll cannot be broken across pages. */
 pre,
 .table,
@@ -107,21 +114,21 @@ pre,
   padding-bottom: 0;
 }
 
-/* Lines shrink by a transform, because Android's WebView has no font size under 8px. */
 .line {
   display: block;
-  padding-left: 4ch;
-  text-indent: -4ch;
+  padding-left: var(--hang, 0px);
+  text-indent: calc(var(--hang, 0px) * -1);
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
 
-.unwrapped .line {
-  padding: 0;
-  text-indent: 0;
+/* In a cell, code wraps, or it would decide the table's width. */
+.shrunk .line,
+.proof .line:not(table *) {
   white-space: pre;
 }
 
+/* Lines shrink by a transform, because Android's WebView has no font size under 8px. */
 .shrunk .line {
   line-height: calc(var(--code-leading) * var(--shrink));
   transform: scale(var(--shrink));
@@ -134,16 +141,21 @@ pre,
   transform-origin: left;
 }
 
+/* A frame would run on to the foot of the page where the table breaks. */
 .table {
-  -webkit-box-decoration-break: clone;
-  box-decoration-break: clone;
+  border: 0;
+}
+
+tr:last-child > td {
+  border-bottom: 1px solid var(--line);
 }
 
 thead th:first-child {
-  border-start-start-radius: calc(var(--radius-block) - 1px);
+  border-start-start-radius: var(--radius-block);
 }
+
 thead th:last-child {
-  border-start-end-radius: calc(var(--radius-block) - 1px);
+  border-start-end-radius: var(--radius-block);
 }
 
 th,
@@ -196,7 +208,9 @@ li.task {
 }
 
 .task input {
-  top: var(--room);
+  position: relative;
+  margin-inline: -1.7em calc(1.7em - var(--side));
+  vertical-align: top;
 }
 
 .task input::before {

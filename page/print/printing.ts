@@ -7,7 +7,7 @@ import { drawFigure, figuresIn } from '../blocks/figures';
 import { create } from '../dom';
 import { nextTask } from '../schedule';
 import { indexed } from '../view/opening';
-import { fitToPaper, mayNotFit } from './fitToPaper';
+import { mayNotFit } from './fitToPaper';
 import { joinPieces } from './joinPieces';
 import { keepTogether } from './keepTogether';
 import { makeStatic } from './makeStatic';
@@ -15,6 +15,7 @@ import { paperHtml } from './paper';
 import { openProof } from './proof';
 
 const REPORT_EVERY_MS = 50;
+const BLOCKS_A_PROOF = 20;
 /** Brings a diagram's labels to the size of a table's text. */
 const DIAGRAM_SCALE = 0.85;
 
@@ -56,14 +57,10 @@ async function fitText(content: Element, step: Step): Promise<void> {
   const blocks = [...content.children].filter(mayNotFit);
   if (blocks.length === 0) return;
   const proof = openProof();
-  const place = new Text();
   try {
-    for (const [done, block] of blocks.entries()) {
+    for (let done = 0; done < blocks.length; done += BLOCKS_A_PROOF) {
       await step({ stage: 'text', done: blocks.length + done, total: 2 * blocks.length });
-      block.replaceWith(place);
-      await proof.lay(block);
-      fitToPaper(block);
-      place.replaceWith(block);
+      await proof.fit(blocks.slice(done, done + BLOCKS_A_PROOF));
     }
   } finally {
     proof.close();
@@ -77,7 +74,9 @@ async function drawDiagrams(content: Element, step: Step): Promise<void> {
     await drawFigure(figure, 'light');
     makeStatic(figure);
     const svg = figure.querySelector('svg');
-    svg?.setAttribute('width', String(svg.width.baseVal.value * DIAGRAM_SCALE));
+    for (const side of ['width', 'height'] as const) {
+      svg?.setAttribute(side, String(svg[side].baseVal.value * DIAGRAM_SCALE));
+    }
   }
 }
 

@@ -12,7 +12,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
+import { BAR_TEXT_GROWTH, Text } from '@/ui/Text';
 import { Tile } from '@/ui/Tile';
 
 import { describeProgress } from './describeProgress';
@@ -102,7 +102,12 @@ function Status({ name, state }: StatusProps): ReactElement {
       <View style={styles.row}>
         <Tile glyph={progress ? FileText : CircleAlert} tone="danger" />
         <View style={styles.grow}>
-          <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
+          <Text
+            variant="row"
+            maxFontSizeMultiplier={BAR_TEXT_GROWTH}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {name}
           </Text>
           <Text

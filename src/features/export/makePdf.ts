@@ -42,7 +42,6 @@ async function requestHtml(request: PdfRequest): Promise<string> {
         }),
         page.on('printReady', (event) => event.job === job && resolve(event.html)),
         page.on('printFailed', (event) => event.job === job && fail('The page failed to print.')),
-        page.on('ready', () => fail('The page was restarted.')),
       ];
       signal.addEventListener('abort', () => fail('The export was cancelled.'));
       expectWord();
