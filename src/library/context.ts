@@ -1,3 +1,5 @@
+import type { Mutex } from 'async-mutex';
+
 import type { Copies } from './copies';
 import type { Ledger } from './ledger';
 import type { InTurn } from './turns';
@@ -7,5 +9,7 @@ import type { LibraryServices } from './types';
 export interface Context extends Omit<LibraryServices, 'repository'> {
   ledger: Ledger;
   copies: Copies;
+  /** One file at a time is matched and stored, so the same file twice at once is one Document. */
+  door: Mutex;
   inTurn: InTurn;
 }

@@ -9,6 +9,10 @@ import { bestEffort } from './bestEffort';
 import { decode, type Content, type HashedBytes } from './content';
 
 export interface Copies {
+  /** The Documents that have files, whatever the records say. */
+  ids(): Promise<string[]>;
+  /** A Document's whole revisions, in no order. */
+  revisions(id: string): Promise<Content[]>;
   /** Null when the revision is missing or damaged. */
   read(id: string, hash: string): Promise<Uint8Array | null>;
   /** A Document's text, from memory where it is the one being read. Null as for `read`. */
@@ -22,8 +26,10 @@ export interface Copies {
   remove(id: string): Promise<void>;
 }
 
+const DIRECTORY = 'documents';
+
 export function directoryOf(id: string): string {
-  return `documents/${id}`;
+  return `${DIRECTORY}/${id}`;
 }
 
 export function revisionPath(id: string, hash: string): string {
@@ -42,7 +48,23 @@ export function createCopies(privateFiles: PrivateFiles, crypto: Crypto): Copies
     }
   }
 
+  async function hashes(id: string): Promise<string[]> {
+    const names = await privateFiles.list(directoryOf(id));
+    return names.filter((name) => name.endsWith('.md')).map((name) => name.replace('.md', ''));
+  }
+
   return {
+    ids: () => privateFiles.list(DIRECTORY),
+
+    async revisions(id) {
+      const found: Content[] = [];
+      for (const hash of await hashes(id)) {
+        const bytes = await readWhole(revisionPath(id, hash), hash);
+        if (bytes) found.push(decode({ bytes, hash }));
+      }
+      return found;
+    },
+
     read: (id, hash) => readWhole(revisionPath(id, hash), hash),
 
     async current({ id, localPath, contentHash: hash }) {
@@ -70,11 +92,8 @@ export function createCopies(privateFiles: PrivateFiles, crypto: Crypto): Copies
 
     async prune({ id, contentHash, receivedHash, syncedHash, pendingHash }) {
       const needed = [contentHash, receivedHash, syncedHash, pendingHash];
-      for (const name of await privateFiles.list(directoryOf(id))) {
-        const [hash = '', extension] = name.split('.');
-        if (extension === 'md' && !needed.includes(hash)) {
-          await privateFiles.remove(revisionPath(id, hash));
-        }
+      for (const hash of await hashes(id)) {
+        if (!needed.includes(hash)) await privateFiles.remove(revisionPath(id, hash));
       }
     },
 

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { bestEffort } from './bestEffort';
 import type { Context } from './context';
 import { createCopies } from './copies';
@@ -11,6 +13,7 @@ import { createLedger } from './ledger';
 import { createListing } from './listing';
 import { repairOriginals } from './originals';
 import { createReading } from './reading';
+import { recoverLostRecords } from './recovery';
 import { createSaving } from './saving';
 import { changeSettings, countInstall, obeyDiagnosticsSetting } from './settings';
 import { createTurns } from './turns';
@@ -23,6 +26,7 @@ export function createLibrary({ repository, ...services }: LibraryServices): Lib
     ...services,
     ledger,
     copies: createCopies(services.privateFiles, services.crypto),
+    door: new Mutex(),
     inTurn: createTurns(ledger),
   };
   const takeIn = createTakeIn(context);
@@ -43,7 +47,9 @@ export function createLibrary({ repository, ...services }: LibraryServices): Lib
       // The screens have their records by now, and wait for none of this.
       await repairOriginals(context);
       await bestEffort(() => finishDeletions(context));
-      await bestEffort(() => countInstall(context));
+      const isNewDatabase = !ledger.store.getState().settings.installCounted;
+      if (isNewDatabase)
+        await bestEffort(() => recoverLostRecords(context).then(() => countInstall(context)));
     },
   };
 }

@@ -1,6 +1,4 @@
 // The one road in: size, bytes, text, hash, private copy, record.
-import { Mutex } from 'async-mutex';
-
 import { isEdited } from '@/core/changes';
 import { Failure } from '@/core/failure';
 import { displayNameFor } from '@/core/fileNames';
@@ -30,14 +28,11 @@ export type TakeIn = (
 ) => Promise<{ document: DocumentRecord; content: Content; isNew: boolean }>;
 
 export function createTakeIn(context: Context): TakeIn {
-  // One file at a time is matched and stored, so the same file twice at once is one Document.
-  const door = new Mutex();
-
   return async (file, arrival) => {
     try {
       // Reading needs no records, so on a cold start it runs while they load.
       const content = await readContent(file, context.crypto);
-      return await door.runExclusive(async () => {
+      return await context.door.runExclusive(async () => {
         await context.ledger.ready();
         const known = await arrival.reuse(content);
         if (known) return { document: known, content, isNew: false };

@@ -9,14 +9,15 @@ import type { Context } from './context';
 import { revisionPath } from './copies';
 import type { DocumentChange } from './ledger';
 
-type NewDocument = DocumentChange & Pick<DocumentRecord, 'displayName' | 'source'>;
+type NewDocument = Partial<DocumentRecord> & Pick<DocumentRecord, 'displayName' | 'source'>;
 
+/** With an `id` among the details, it gives a record to files that are already there. */
 export async function createDocument(
   { ledger, copies, crypto, now }: Context,
   content: Content,
   details: NewDocument,
 ): Promise<DocumentRecord> {
-  const id = crypto.uuid();
+  const id = details.id ?? crypto.uuid();
   const document: DocumentRecord = {
     id,
     originalUri: null,
@@ -38,7 +39,8 @@ export async function createDocument(
   } catch (error) {
     await bestEffort(async () => {
       await ledger.ready();
-      if (!ledger.store.getState().documents.has(id)) await copies.remove(id);
+      const isUnused = !details.id && !ledger.store.getState().documents.has(id);
+      if (isUnused) await copies.remove(id);
     });
     throw error;
   }
@@ -62,9 +64,9 @@ export async function switchRevision(
 /** Makes a Document of text that must not replace `parent`'s, and files it beside it. */
 export async function keepApart(
   context: Context,
-  parent: DocumentRecord,
+  parent: Pick<DocumentRecord, 'displayName' | 'source' | 'folderId'>,
   content: Content,
-  variant: 'my changes' | 'UTF-8',
+  variant: 'my changes' | 'UTF-8' | 'other version',
 ): Promise<DocumentRecord> {
   const displayName = variantName(parent.displayName, variant);
   // An attempt that was cut short may have made it already.

@@ -26,7 +26,6 @@ export function obeyDiagnosticsSetting({ ledger, diagnostics }: Context): void {
 
 /** The mark is stored first, so that no install is ever counted twice. */
 export async function countInstall(context: Context): Promise<void> {
-  if (context.ledger.store.getState().settings.installCounted) return;
   await changeSettings(context, { installCounted: true });
   context.diagnostics.track('app_installed', {});
 }

@@ -51,6 +51,34 @@ describe('loading', () => {
     expect([...phone.privateFiles.files.keys()]).toEqual([localPath]);
   });
 
+  test.each([false, true])(
+    'rebuilds lost records, with every version (fails once: %s)',
+    async (failsOnce) => {
+      const id = await phone.receive('# Plan\n- [ ] Pack');
+      await phone.library.contents.setTask(id, 2, true);
+      await phone.library.drafts.keep(id, { text: 'Half a thought', baseHash: '' });
+      phone.repository.wipe();
+      if (failsOnce) {
+        phone.faults.plan({ at: 'repository.save' });
+        await createLibrary(phone.services).load();
+      }
+      await phone.restart();
+      await phone.restart();
+
+      expect(phone.names).toEqual(['Plan (other version)', 'Plan (recovered)']);
+      const texts = await Promise.all(phone.documents.map((document) => phone.text(document.id)));
+      expect(texts.sort()).toEqual(['# Plan\n- [ ] Pack', '# Plan\n- [x] Pack']);
+      expect((await phone.library.drafts.read(id))?.text).toBe('Half a thought');
+    },
+  );
+
+  test('does not take a first attachment on its way in for a lost one', async () => {
+    phone.repository.wipe();
+    phone.library = createLibrary(phone.services);
+    await Promise.all([phone.receive('Text', 'plan.md'), phone.library.load()]);
+    expect(phone.names).toEqual(['plan']);
+  });
+
   test('reads no document', async () => {
     await phone.grantPlan('Text');
     await phone.restart();
