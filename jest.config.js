@@ -4,6 +4,7 @@ process.env.TZ = 'America/Santiago';
 const ESM_PACKAGES = [
   '@exodus/bytes',
   '@shopify/flash-list',
+  'github-slugger',
   'lucide-react-native',
   'marked',
   'sonner-native',

@@ -5,12 +5,10 @@ import { drawDiagram } from '../diagram/drawDiagram';
 import { create, iconButton, takePlaceOf } from '../dom';
 import { frameCode } from './code';
 
-const sources = new WeakMap<Element, string>();
-
 export function frameFigure(pre: HTMLPreElement): void {
   const figure = create('figure', 'diagram');
   figure.dir = 'ltr';
-  sources.set(figure, pre.textContent);
+  figure.dataset.source = pre.textContent;
   takePlaceOf(pre, figure);
 }
 
@@ -20,7 +18,7 @@ export function figuresIn(root: ParentNode): HTMLElement[] {
 
 /** Resolves false when the diagram is invalid. The figure then shows its code and says so. */
 export async function drawFigure(figure: HTMLElement, scheme: Scheme): Promise<boolean> {
-  const source = sources.get(figure) ?? '';
+  const { source = '' } = figure.dataset;
   const svg = await drawDiagram(source, scheme).catch(() => null);
   figure.classList.toggle('broken', !svg);
   if (svg) {

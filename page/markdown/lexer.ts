@@ -4,9 +4,14 @@ import { optionsFor } from './parser';
 import { plainToken } from './rules/plain';
 import { recordStarts } from './rules/sourceLines';
 
-const MAX_NESTING = 32;
+export const MAX_NESTING = 32;
 /** Unclosed emphasis costs the square of the run that holds it. */
 const MAX_INLINE_RUN = 4096;
+const MAX_DELIMITERS = 800;
+const DELIMITER = /[*~]{1,2}|\b_|_\b/g;
+
+const isTooTangled = (run: string): boolean =>
+  run.length > MAX_DELIMITERS && (run.match(DELIMITER)?.length ?? 0) > MAX_DELIMITERS;
 
 /** A top-level token, and its offset in the text that was lexed. */
 export interface Block {
@@ -46,7 +51,9 @@ export class BoundedLexer extends Lexer {
   override inlineTokens(source: string, tokens: Token[] = []): Token[] {
     for (let start = 0; start < source.length;) {
       const end = source.indexOf('\n', start + MAX_INLINE_RUN) + 1 || source.length;
-      super.inlineTokens(source.slice(start, end), tokens);
+      const run = source.slice(start, end);
+      if (isTooTangled(run)) tokens.push({ type: 'text', raw: run, text: run });
+      else super.inlineTokens(run, tokens);
       start = end;
     }
     return tokens;

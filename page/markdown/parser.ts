@@ -5,6 +5,7 @@ import { alerts } from './rules/alerts';
 import { emoji } from './rules/emoji';
 import { footnotes } from './rules/footnotes';
 import { headingAnchors } from './rules/headingAnchors';
+import { hollowTables } from './rules/hollowTables';
 import { imageAlt } from './rules/imageAlt';
 import { maths } from './rules/maths';
 import { plain } from './rules/plain';
@@ -14,9 +15,10 @@ import { singleTilde } from './rules/singleTilde';
 import { sourceLines } from './rules/sourceLines';
 import { tasks } from './rules/tasks';
 
-export const rules = {
+const rules = {
   rawHtml,
   plain,
+  hollowTables,
   singleTilde,
   cjkEmphasis: cjkEmphasis(),
   maths,

@@ -37,6 +37,8 @@ export class DocumentIndex {
   readonly headings: PlacedHeading[] = [];
   readonly links = Object.create(null) as Links;
   readonly footnoteNumbers = new Map<string, number>();
+  /** The boxes that have been changed on the page, by line. */
+  readonly ticks = new Map<number, boolean>();
   /** The first line that is not yet indexed. */
   nextLine = 1;
   isComplete = false;
@@ -50,7 +52,10 @@ export class DocumentIndex {
     readonly isPartial = false,
   ) {}
 
-  static of(text: string, { isPartial = false, slices = sliceText(text) } = {}): DocumentIndex {
+  static of(
+    text: string,
+    { isPartial = false, slices = sliceText(text) as Iterator<Slice> } = {},
+  ): DocumentIndex {
     return new DocumentIndex(text, slices, isPartial);
   }
 
@@ -75,6 +80,7 @@ export class DocumentIndex {
     const source = slice && setTaskBox(slice.source, line - slice.line + 1, checked);
     if (!source) return false;
     slice.source = source;
+    this.ticks.set(line, checked);
     this.text = setTaskBox(this.text, line, checked) ?? this.text;
     return true;
   }

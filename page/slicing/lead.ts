@@ -1,6 +1,6 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
 
-import { resumedItem } from '../markdown/rules/lists';
+import { standInForLastItem } from '../markdown/rules/lists';
 import { openElementsAfter } from '../markdown/rules/rawHtml';
 
 const OPENING_FENCE = /^ {0,3}(`{3,}|~{3,}).{0,100}/;
@@ -9,24 +9,24 @@ const ITEM_MARKER = /^ *(?:[-*+]|\d+[.)])(?: {1,4}(?! )|\t)?/;
 const ZERO_WIDTH_SPACE = '\u200b';
 
 function reopenFence({ raw }: Tokens.Code): string[] {
-  const [opening, fence = ''] = OPENING_FENCE.exec(raw) ?? [];
+  const [opening, fence] = OPENING_FENCE.exec(raw) ?? [];
+  if (!opening) return [];
   const isClosed = new RegExp(`\\n {0,3}${fence}+\\s*$`).test(raw);
-  return opening && !isClosed ? [opening] : [];
+  return isClosed ? [] : [opening];
 }
 
 function reopenHtml({ raw }: Tokens.HTML | Tokens.Tag): string[] {
-  if (raw.lastIndexOf('<!--') > raw.lastIndexOf('-->')) return ['<!--'];
   const program = /^\s*(<(?:script|style|textarea))\b/i.exec(raw)?.[1];
   const tags = [...new Set(openElementsAfter(raw))].map((tag) => `<${tag}>`);
   return [program ? `${program}>` : tags.join('') || '<div>'];
 }
 
-function reopenList({ items, start }: Tokens.List, midBlock: boolean): string[] {
-  const item = items.at(-1);
+function reopenList(list: Tokens.List, midBlock: boolean): string[] {
+  const item = list.items.at(-1);
   const marker = (ITEM_MARKER.exec(item?.raw ?? '')?.[0] ?? '-').replace(/\S$/, '$& ');
   const indent = marker.replace(/\S/g, ' ');
   return [
-    marker + resumedItem(Number(start) + items.length - 1),
+    marker + standInForLastItem(list),
     ...reopen(item?.tokens.at(-1), midBlock).map((line) => indent + line),
   ];
 }

@@ -1,7 +1,7 @@
 // Cuts a text into slices, lazily. The parser says where blocks begin, a window at a time.
 import type { Tokens } from 'marked';
 
-import { skim, type Block } from '../markdown/lexer';
+import { MAX_NESTING, skim, type Block } from '../markdown/lexer';
 import { frontMatterOf } from '../markdown/rules/frontMatter';
 import { openElementsAfter } from '../markdown/rules/rawHtml';
 import { bareSlice, markdownSlice, type Slice } from './slice';
@@ -54,7 +54,7 @@ function* sliceWindow(
     const isOver = (start: number, limit: number): boolean =>
       end - start > limit && weigh(window.slice(start, end)) > limit;
 
-    if (open.length > 0 && isOver(from, WHOLE_WEIGHT)) open = [];
+    if (open.length > MAX_NESTING || (open.length > 0 && isOver(from, WHOLE_WEIGHT))) open = [];
     if (open.length === 0) {
       const isGiant = isOver(block.start, needsToBeWhole(block) ? WHOLE_WEIGHT : SPLIT_WEIGHT);
       if (isGiant || isCut(window, from, block, target)) yield* cutAt(block.start);

@@ -8,16 +8,20 @@ const SAMPLED_ROWS = 150;
 const EMS_A_CHARACTER = 0.62;
 const CELL_PADDING = 1.8;
 /** A cell longer than this many characters wraps, unless it is one word. */
-const WRAP_AT = 28;
-const LONGEST_WORD = 40;
+const WRAP_AT = 22;
+const LONGEST_WORD = 30;
 
 const MARKUP = /\]\([^)]*\)|\]\[[^\]]*\]|<\/?[a-z][^>]*>|[[*]/g;
 const DOUBLE_WIDTH = /[\u2e80-\ud7ff\uff00-\uff60]/g;
 
-function charactersNeeded(cell: string): number {
-  const shown = cell.replace(MARKUP, '').replace(DOUBLE_WIDTH, 'w ');
-  const longestWord = Math.max(...shown.split(' ').map((word) => word.length));
-  return Math.max(Math.min(shown.length, WRAP_AT), Math.min(longestWord, LONGEST_WORD));
+/** Enough for four cells in five to fit on a line, and for no word to be split. */
+function charactersNeeded(cells: string[]): number {
+  const shown = cells.map((cell) => cell.replace(MARKUP, '').replace(DOUBLE_WIDTH, 'w '));
+  const lengths = shown.map(({ length }) => length).sort((one, other) => one - other);
+  const usual = lengths[Math.floor(lengths.length * 0.8)] ?? 0;
+  const words = shown.flatMap((cell) => cell.split(/[\s-]/));
+  const longestWord = words.reduce((longest, { length }) => Math.max(longest, length), 0);
+  return Math.max(Math.min(usual, WRAP_AT), Math.min(longestWord, LONGEST_WORD));
 }
 
 /** Rows from all over the table that begins at `start`, its last among them. */
@@ -40,7 +44,7 @@ export function columnWidths(head: Tokens.Table, text: string, start: number): n
   const { rows = [] } = skim(sample)[0]?.token as Partial<Tokens.Table>;
   return head.header.map((title, column) => {
     const cells = [title, ...rows.map((row) => row[column])];
-    const characters = Math.max(...cells.map((cell) => charactersNeeded(cell?.text ?? '')));
+    const characters = charactersNeeded(cells.map((cell) => cell?.text ?? ''));
     return Math.ceil(characters * EMS_A_CHARACTER + CELL_PADDING);
   });
 }

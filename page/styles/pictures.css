@@ -15,18 +15,18 @@ img[width] {
   --icon: url('lucide-static/icons/image-off.svg');
   display: inline-flex;
   align-items: center;
-  gap: 8px;
+  gap: 6px;
   max-width: 100%;
   min-height: var(--touch);
-  padding: 6px 12px 6px 10px;
-  border-block: 4px solid transparent;
-  border-radius: var(--radius-tile) / calc(var(--radius-tile) + 4px);
+  padding: 4px 9px 4px 8px;
+  border-block: 2px solid transparent;
+  border-radius: var(--radius-tile) / calc(var(--radius-tile) + 2px);
   background: var(--panel) padding-box;
   color: var(--soft);
   font-size: var(--code-size);
   font-weight: 400;
   letter-spacing: 0;
-  line-height: 1.3;
+  line-height: 1.2;
   text-align: start;
   vertical-align: middle;
 }
@@ -36,9 +36,9 @@ img[width] {
 }
 
 .image small {
-  margin-inline-start: 2px;
+  display: block;
   color: var(--faint);
-  font-size: 0.92em;
+  font-size: 0.85em;
 }
 
 button.image {
@@ -136,4 +136,27 @@ button.image::before {
 
 .maths .katex {
   font-size: 1.12em;
+}
+
+/* Word joiners keep a bracket or a comma on the same line as its formula. */
+.maths:not(.display) .katex-html > * {
+  display: inline;
+}
+
+.maths:not(.display) .katex-html > :first-child::before,
+.maths:not(.display) .katex-html > :last-child::after {
+  content: '\2060';
+}
+
+/* A long formula still breaks between its terms. */
+.maths:not(.display) .katex-html > * + *::before {
+  content: '\200b';
+  white-space: normal;
+}
+
+/* TeX can put ink anywhere, and must not cover the rest of the page. */
+@media screen {
+  .has-maths {
+    clip-path: inset(-0.5em -5em);
+  }
 }

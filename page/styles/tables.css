@@ -43,6 +43,11 @@ thead + tbody > tr > * {
   min-width: 14em;
 }
 
+/* A bare address would make its column wider than the screen. */
+.wordy a {
+  overflow-wrap: anywhere;
+}
+
 table.fixed {
   table-layout: fixed;
 }

@@ -20,10 +20,12 @@ interface Anchor {
 /** After this long with no scroll event, a fling is over. */
 const FLING_GAP_MS = 150;
 
-let held: (Anchor & { y: number; viewTop: number }) | null = null;
+let held: (Anchor & { y: number; viewTop: number; width: number }) | null = null;
 let lastScrollAt = -Infinity;
 
 addEventListener('scroll', () => (lastScrollAt = performance.now()), { passive: true });
+
+const pageWidth = (): number => document.documentElement.clientWidth;
 
 function heightOf({ element, fraction }: Anchor): number {
   const { top, bottom } = boundsOf(element);
@@ -53,7 +55,7 @@ export function holdPlace(element?: Element): void {
   const anchor = element
     ? { element, fraction: 0 }
     : !isAtTop() && anchorAt(viewTop() + READING_GAP);
-  held = anchor ? { ...anchor, y: heightOf(anchor), viewTop: viewTop() } : null;
+  held = anchor ? { ...anchor, y: heightOf(anchor), viewTop: viewTop(), width: pageWidth() } : null;
 }
 
 /** Scrolling by script would end a fling on iOS, so empty slots above give or take the room. */
@@ -73,10 +75,12 @@ export function restorePlace(): boolean {
   if (!held) return true;
   if (!held.element.isConnected) return false;
   const shift = heightOf(held) - held.y;
-  if (Math.abs(shift) < 0.5) return true;
+  const isTurned = held.width !== pageWidth();
+  if (Math.abs(shift) < 0.5 && !isTurned) return true;
+  held.width = pageWidth();
 
-  // A page that has become shorter has been scrolled already, by the browser.
-  const scrolled = shift < 0 && isAtBottom() ? 0 : viewTop() - held.viewTop;
+  // When the page is turned or gets shorter, it is the browser that scrolls and not the person.
+  const scrolled = isTurned || (shift < 0 && isAtBottom()) ? 0 : viewTop() - held.viewTop;
   const isFlinging = performance.now() - lastScrollAt < FLING_GAP_MS;
   if (isFlinging && Math.abs(shift) < 4 * viewHeight()) absorb(shift);
   const y = heightOf(held);

@@ -48,5 +48,10 @@ const nearness = new IntersectionObserver(
 export function watchFigures(): void {
   nearness.disconnect();
   near.clear();
-  for (const figure of figuresIn(article)) nearness.observe(figure);
+  for (const figure of figuresIn(article)) {
+    nearness.observe(figure);
+    // One that is being edited shows an older picture, and need not wait a frame to be noticed.
+    if (figure.hasChildNodes() && !drawnIn.has(figure)) near.add(figure);
+  }
+  void drawNearFigures();
 }

@@ -53,7 +53,7 @@ async function finish(growing: DocumentIndex): Promise<void> {
 async function paintFirstScreen(opening: DocumentIndex, line: number): Promise<void> {
   pauseView(line);
   startAfresh(opening);
-  if (line > 1) await growUntil(opening, () => opening.nextLine > line + LINES_BELOW);
+  await growUntil(opening, () => line <= 1 || opening.nextLine > line + LINES_BELOW);
   if (index !== opening) return;
   noteIfEmpty();
   goToLine(line);
@@ -76,6 +76,8 @@ async function revise(text: string): Promise<void> {
   // The old text stays up until the new one reaches as far, so that the page never gets shorter.
   const isEnough = (): boolean => revision.slices.length > index.slices.length + 8;
   if (revision !== index && (await growUntil(revision, isEnough))) {
+    // The whole text was already on its way when these were ticked in its start.
+    if (index.isPartial) index.ticks.forEach((checked, line) => revision.setTask(line, checked));
     changeInPlace(() => changeTo(revision, readingLine()));
     noteIfEmpty();
   }

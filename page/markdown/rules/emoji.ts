@@ -1,7 +1,7 @@
 // Marks what may be a :shortcode:. The table of names loads later, and only if one is found.
 import { Renderer, type MarkedExtension } from 'marked';
 
-const SHORTCODE = /(?<![a-z\d]):(?:[a-z\d_-]*[a-z][a-z\d_-]*|[+-]1|100|1234):(?![a-z\d])/g;
+const SHORTCODE = /(?<![a-z\d]):(?:\d?[a-z][a-z\d_-]{0,60}|[+-]1|100|1234):(?![a-z\d])/g;
 
 export const emoji: MarkedExtension = {
   renderer: {

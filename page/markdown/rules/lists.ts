@@ -7,7 +7,10 @@ import { countLineEnds } from './sourceLines';
 
 const RESUMED = /^<!--resumed (\d+)-->/;
 
-export const resumedItem = (number: number): string => `<!--resumed ${number}-->`;
+export function standInForLastItem({ items, start }: Tokens.List): string {
+  const first = Number(RESUMED.exec(items[0]?.text ?? '')?.[1] ?? start);
+  return `<!--resumed ${first + items.length - 1}-->`;
+}
 
 const firstLines = new WeakMap<Token, number>();
 

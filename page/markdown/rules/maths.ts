@@ -30,10 +30,15 @@ function blockFormula(source: string): Tokens.Generic | undefined {
   return match?.[2] && !TEX_SIGNS.test(match[2]) ? undefined : formula(match, true);
 }
 
+function nextBlockFormula(source: string): number | undefined {
+  const index = source.search(BLOCK_OPENING) + 1;
+  return index > 0 && blockFormula(source.slice(index)) ? index : undefined;
+}
+
 function inlineFormula(source: string, before: string): Tokens.Generic | undefined {
   if (!source.startsWith('$') && !source.startsWith('\\')) return undefined;
   const inWord = /[a-z\d$]/i.test(before);
-  if (source.startsWith('$$')) return formula(DOUBLE_DOLLARS.exec(source), true);
+  if (source.startsWith('$$') && before !== '$') return formula(DOUBLE_DOLLARS.exec(source), true);
   if (source.startsWith('$')) {
     if (inWord) return undefined;
     return formula(DOLLARS_AND_BACKTICKS.exec(source) ?? DOLLARS.exec(source), false);
@@ -63,10 +68,7 @@ export const maths: MarkedExtension = {
     {
       name: 'maths',
       level: 'block',
-      start(source) {
-        const index = source.search(BLOCK_OPENING) + 1;
-        return index > 0 && blockFormula(source.slice(index)) ? index : undefined;
-      },
+      start: nextBlockFormula,
       tokenizer: blockFormula,
     },
     {
@@ -81,8 +83,7 @@ export const maths: MarkedExtension = {
   tokenizer: {
     // An equals sign on a line of its own, inside a formula, underlines no heading.
     lheading(source) {
-      const heading = Tokenizer.prototype.lheading.call(this, source);
-      return heading && BLOCK_OPENING.test(heading.raw) ? undefined : heading;
+      return Tokenizer.prototype.lheading.call(this, source.slice(0, nextBlockFormula(source)));
     },
   },
   hooks: { emStrongMask: maskFormulas },

@@ -77,7 +77,7 @@ export const rawHtml: MarkedExtension = {
     html({ text, block }) {
       if (block && PROGRAM.test(text)) return `<pre><code>${escapeHtml(text)}</code></pre>\n`;
       const html = rewrite(text);
-      return block && /^\s*[^\s<]/.test(html) ? `<p>${html}</p>\n` : html;
+      return block && /^\s*&lt;/.test(html) ? `<p>${html}</p>\n` : html;
     },
   },
 };
