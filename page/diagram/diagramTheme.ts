@@ -6,16 +6,6 @@ import { contrast, isColor, paint } from './paint';
 
 const FONT = 'Inter, sans-serif';
 
-/** Mermaid's sizes suit a desktop. Less empty space leaves larger labels on a phone. */
-const COMPACT: InitializeConfig = {
-  flowchart: { nodeSpacing: 30, rankSpacing: 36, minNodeWidth: 64, wrappingWidth: 160 },
-  sequence: { width: 96, height: 44, actorMargin: 24, diagramMarginX: 24 },
-  gantt: { useWidth: 760 },
-  xyChart: { width: 560, height: 380 },
-  packet: { bitWidth: 24 },
-  radar: { width: 440, height: 440 },
-};
-
 /** Subgraphs, composite states, and the boxes and bands of a sequence. */
 const BACKDROPS = '.clusters rect[fill], rect.rect[fill]';
 
@@ -33,7 +23,6 @@ export function diagramTheme(scheme: Scheme, diagramType: string): InitializeCon
   const rule = tint(faint, 0.55);
 
   return {
-    ...COMPACT,
     theme: scheme === 'dark' ? 'dark' : 'default',
     fontFamily: FONT,
     themeVariables: {
@@ -78,6 +67,7 @@ export function diagramTheme(scheme: Scheme, diagramType: string): InitializeCon
       // What single diagram types would otherwise draw in colours of their own.
       actorLineColor: rule,
       signalColor: soft,
+      sequenceNumberColor: paper,
       labelBoxBorderColor: rule,
       erMarkerFill: paper,
       pie4: tint(star, 0.45),
@@ -108,6 +98,9 @@ export function finishTheme(svg: SVGSVGElement, scheme: Scheme): void {
   const { paper } = schemes[scheme];
   const boxes = svg.querySelectorAll('.mermaid-flowchart :is(.node, .cluster) > rect:not([rx])');
   for (const box of boxes) box.setAttribute('rx', '6');
+
+  // Mermaid draws a Sankey's flows over its labels.
+  svg.append(...svg.querySelectorAll('.mermaid-sankey > .node-labels'));
 
   // Lines and labels cross a backdrop's edge, so one coloured for the other theme becomes a wash.
   for (const backdrop of svg.querySelectorAll(BACKDROPS)) {

@@ -4,9 +4,11 @@ import type { InitializeConfig } from 'mermaid';
 import { schemes, type Scheme } from '@/theme/tokens';
 
 import { loadBundle } from '../bundles/loadBundle';
+import { compactLayout } from './compactLayout';
 import { diagramTheme, finishTheme } from './diagramTheme';
 import { keepReadable } from './keepReadable';
 import { offstage } from './offstage';
+import { withoutStylingTags } from './stylingTags';
 
 const SETTINGS: InitializeConfig = {
   securityLevel: 'stricter',
@@ -42,8 +44,12 @@ function toPicture(markup: string): SVGSVGElement {
 export async function drawDiagram(source: string, scheme: Scheme): Promise<SVGSVGElement> {
   const mermaid = await loadBundle('mermaid');
   drawings += 1;
-  const drawn = await mermaid.render(`Drawing${drawings}`, source, {
-    config: { ...SETTINGS, ...diagramTheme(scheme, mermaid.detectType(source)) },
+  const drawn = await mermaid.render(`Drawing${drawings}`, withoutStylingTags(source), {
+    config: {
+      ...SETTINGS,
+      ...compactLayout(source),
+      ...diagramTheme(scheme, mermaid.detectType(source)),
+    },
   });
   const svg = toPicture(drawn.svg);
   finishTheme(svg, scheme);

@@ -73,6 +73,26 @@ for (const scheme of ['dark', 'light'] as const) {
   });
 }
 
+test('labels written as HTML show their words, and a condition is not split', async ({
+  page,
+  reader,
+}) => {
+  const flow = await showDiagram(
+    page,
+    reader,
+    'flowchart TD\n A["<small><code>run()</code></small> List<span>"]',
+  );
+  await expect(flow.locator('text')).toHaveText('run() List<span>');
+
+  const sequence = await showDiagram(
+    page,
+    reader,
+    'sequenceDiagram\n alt approved\n A->>B: Pay\n end',
+  );
+  await expect(sequence.getByText('[approved]').locator('tspan')).toHaveCount(0);
+  await expect(sequence.getByText('[approved]')).toBeVisible();
+});
+
 test('a line too dark for the dark theme is lightened', async ({ page, reader }) => {
   const drawing = await showDiagram(
     page,
