@@ -30,11 +30,10 @@ export function ZoomableDrawing(props: Props): ReactElement {
   const { camera, gesture } = controls;
   const [rested, setRested] = useState(WHOLE_DIAGRAM);
   const restSoon = useDebouncedCallback(setRested, REST_MS);
-  const onMove = (now: Camera): void => restSoon(now);
 
   useAnimatedReaction(
     () => camera.get(),
-    (now) => scheduleOnRN(onMove, now),
+    (now) => scheduleOnRN(restSoon, now),
   );
   const moving = useAnimatedStyle(() => {
     const { scale, x, y } = camera.get();

@@ -117,5 +117,5 @@ export function useCamera(framing: Framing): CameraControls {
         glideTo(zoomed(framing, shifted(0, 0), goal.get() * factor, { x: 0, y: -framing.lift })),
       reset: () => glideTo(WHOLE_DIAGRAM),
     };
-  }, [camera, framing, goal, scale, x, y]);
+  }, [camera, focus, framing, goal, scale, x, y]);
 }
