@@ -1,3 +1,5 @@
+import { clearTimeout, setTimeout } from 'node:timers';
+
 import { chromium, type Browser } from '@playwright/test';
 
 import { findChromium } from '../../scripts/chromium';

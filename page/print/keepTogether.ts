@@ -10,6 +10,8 @@ const MOST_HEADINGS = 3;
 
 const isBrief = (block: Element): boolean => block.textContent.length <= BRIEF_PARAGRAPH;
 
+const introduces = (paragraph: Element): boolean => /[:：]$/.test(paragraph.textContent.trimEnd());
+
 function wrap(className: string, blocks: Element[]): void {
   const group = create('div', className);
   blocks[0]?.before(group);
@@ -36,13 +38,19 @@ function leadInOf(block: Element): Element[] {
     return headingsBefore(block);
   }
   const headings = headingsBefore(before);
-  return headings.length > 0 || /[:：]\s*$/.test(before.textContent) ? [...headings, before] : [];
+  return headings.length > 0 || introduces(before) ? [...headings, before] : [];
 }
 
 export function keepTogether(content: Element): void {
+  for (const paragraph of content.querySelectorAll('p')) {
+    if (introduces(paragraph)) paragraph.classList.add('introduction');
+  }
   for (const block of content.querySelectorAll('.code, .table')) {
     const isShort = block.querySelectorAll('.line, tr').length <= FEW_LINES;
     if (isShort && block.textContent.length <= BRIEF_TABLE) block.classList.add('together');
+  }
+  for (const { parentElement: paragraph } of content.querySelectorAll('p > img:only-child')) {
+    if (paragraph && isBrief(paragraph)) paragraph.classList.add('together');
   }
   for (const block of content.querySelectorAll(':scope > :is(.diagram, .together)')) {
     wrap('together', [...leadInOf(block), block]);

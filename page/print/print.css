@@ -52,6 +52,7 @@ dt,
 .code-bar,
 .alert-title,
 .headings,
+.introduction,
 .line:first-child:not(:last-child) {
   break-after: avoid;
 }
@@ -202,26 +203,37 @@ summary {
 }
 
 li.task {
-  --box: 1.1em;
   --room: 2px;
   padding-inline-start: 1.7em;
 }
 
 .task input {
-  position: relative;
-  margin-inline: -1.7em calc(1.7em - var(--side));
+  position: static;
+  width: 14px;
+  height: 14px;
+  margin-top: 3px;
+  margin-inline: -1.7em calc(1.7em - 14px);
+  border: 1px solid var(--faint);
+  border-radius: 4px;
   vertical-align: top;
 }
 
-.task input::before {
-  border-width: 1px;
+.task input:checked {
+  border-color: var(--solid);
+  background: var(--solid);
 }
 
+.task input::before,
 .task input:checked::after {
-  border: solid var(--on-solid);
-  border-width: 0 0 5px 3px;
-  background: none;
-  -webkit-mask: none;
-  mask: none;
-  transform: translateY(-8%) rotate(-45deg) scale(0.55, 0.32);
+  content: none;
+}
+
+.task input:checked::before {
+  content: '✓';
+  position: static;
+  display: block;
+  border: 0;
+  color: var(--on-solid);
+  font: 700 14px / 13px var(--mono);
+  text-align: center;
 }

@@ -38,6 +38,10 @@ const BLOCKS: Record<string, (first: string) => string> = {
   list: (first) => `- ${first}\n- Second\n\n`,
   table: (first) => table(1, 12, (row) => (row ? 'More' : `${first}<br>a<br>b<br>c<br>d`)),
   code: (first) => `\`\`\`sh\n${first}\n${'more\n'.repeat(14)}\`\`\`\n\n`,
+  picture(first) {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="200" height="300"><text y="20">${first}</text></svg>`;
+    return `![](data:image/svg+xml;base64,${btoa(svg)})\n\n`;
+  },
   diagram: (first) => fenced(`flowchart BT\n A[${first}] --> B --> C --> D`),
 };
 

@@ -71,7 +71,7 @@ test('waits as long as the page reports progress, and gives up when it falls sil
   }
   expect(progress).toHaveLength(5);
 
-  await jest.advanceTimersByTimeAsync(30_000);
+  await jest.advanceTimersByTimeAsync(60_000);
   expect(await outcome).toBe('failed');
   expect(sent.at(-1)).toEqual({ type: 'cancelPrint', job });
 });

@@ -3,8 +3,8 @@ import { Mutex } from 'async-mutex';
 import type { PageChannel, PrintProgress } from '@/core/pageMessages';
 import type { Printer } from '@/core/printing';
 
-/** How long the page may say nothing. It reports several times a second while it works. */
-const PAGE_SILENCE_MS = 30_000;
+/** How long the page may say nothing. Only one enormous block keeps it from reporting. */
+const PAGE_SILENCE_MS = 60_000;
 const PRINT_MS = 30_000;
 const PRINT_MS_PER_MEGABYTE = 30_000;
 
