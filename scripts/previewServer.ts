@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 
 import { printEndpoint } from '../dev/server/printEndpoint';
+import { closePrinter } from '../dev/server/printWithChromium';
 import { runExpo } from './expo';
 
 export interface Preview {
@@ -30,6 +31,7 @@ export async function startPreview(port = 0): Promise<Preview> {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     async close() {
+      closePrinter();
       server.closeAllConnections();
       await once(server.close(), 'close');
     },

@@ -1,5 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
-
 import { chromium, type Browser } from '@playwright/test';
 
 import { findChromium } from '../../scripts/chromium';
@@ -9,7 +7,7 @@ const IDLE_MS = 60_000;
 
 let browser: Promise<Browser> | undefined;
 let running = 0;
-let idleTimer: NodeJS.Timeout | undefined;
+let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Prints as Android's WebView does: on A4, with JavaScript off. Nothing is fetched. */
 export async function printOn(printer: Browser, html: string): Promise<Buffer> {
@@ -23,7 +21,8 @@ export async function printOn(printer: Browser, html: string): Promise<Buffer> {
   }
 }
 
-function closeBrowser(): void {
+/** An open Chromium keeps the process alive. */
+export function closePrinter(): void {
   // A browser that failed to start, or has died, has nothing left to close.
   browser?.then((open) => open.close()).catch(() => {});
   browser = undefined;
@@ -43,10 +42,10 @@ export async function printWithChromium(html: string): Promise<Buffer> {
     });
     return await printOn(await browser, html);
   } catch (error) {
-    closeBrowser();
+    closePrinter();
     throw error;
   } finally {
     running -= 1;
-    if (running === 0) idleTimer = setTimeout(closeBrowser, IDLE_MS).unref();
+    if (running === 0) idleTimer = setTimeout(closePrinter, IDLE_MS);
   }
 }
