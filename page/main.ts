@@ -2,7 +2,7 @@
 import { on, post } from './app';
 import { setAppearance } from './appearance';
 import { receiveImage } from './blocks/images';
-import { find, findAgain, markSlot, stepToMatch } from './navigation/find';
+import { endSearch, find, findAgain, markSlot, stepToMatch } from './navigation/find';
 import { followLine, jumpToLine } from './navigation/jumps';
 import { sendOutline } from './navigation/outline';
 import { cancelPrint, print } from './print/printing';
@@ -21,7 +21,7 @@ import { startZoom, zoomByStep } from './zoom/zoom';
 on('appearance', setAppearance);
 on('appearance', watchFigures);
 on('show', ({ text, line, more = false }) => show(text, line, more));
-on('show', findAgain);
+on('show', endSearch);
 on('update', ({ text }) => update(text));
 on('update', findAgain);
 on('jump', ({ line }) => jumpToLine(line));

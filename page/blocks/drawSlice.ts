@@ -2,6 +2,7 @@ import type { DocumentIndex, PlacedSlice } from '../slicing/DocumentIndex';
 import { renderSlice } from '../slicing/renderSlice';
 import type { Piece } from '../slicing/slice';
 import { colourCode, frameCode, languageOf } from './code';
+import { setDirections } from './direction';
 import { showEmoji } from './emoji';
 import { frameFigure } from './figures';
 import { frameImages } from './images';
@@ -41,8 +42,7 @@ export function drawSlice(
   for (const link of root.querySelectorAll('a:not([href], [id], [name])')) {
     link.setAttribute('href', 'about:blank');
   }
-  for (const block of root.children)
-    if (!block.hasAttribute('dir')) block.setAttribute('dir', 'auto');
+  setDirections(root);
   if (slice.piece) markSeams(root, slice.piece);
   return root;
 }

@@ -1,6 +1,6 @@
 import type { MarkedToken, Token } from 'marked';
 
-function childrenOf(token: Token): Token[] {
+export function childrenOf(token: Token): Token[] {
   const known = token as MarkedToken;
   if (known.type === 'list') return known.items;
   if (known.type === 'table') {

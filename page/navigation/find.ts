@@ -112,10 +112,14 @@ async function run(active: Search): Promise<void> {
   report();
 }
 
-export function find(query: string): void {
-  if (query.trim()) return void run({ pattern: patternFor(query), counts: [] });
+export function endSearch(): void {
   search = null;
   unmarkMatches(article);
+}
+
+export function find(query: string): void {
+  if (query.trim()) return void run({ pattern: patternFor(query), counts: [] });
+  endSearch();
   report();
 }
 

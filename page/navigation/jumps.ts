@@ -5,21 +5,27 @@ import { indexed } from '../view/opening';
 import { heightOfLine } from '../view/position';
 import { drawSlot, slotOfLine, slots } from '../view/slots';
 import { goToLine, moveView } from '../view/view';
-import { bringToTop, scrollIntoView } from './reveal';
+import { bringToTop, scrollIntoView, unfoldAround } from './reveal';
 
-/** A heading inside a closed `details` is unfolded. */
+/** Opens the `details` that a line is in, if it is in any. */
+function unfoldLine(line: number): void {
+  const slot = slotOfLine(line);
+  if (!slot) return;
+  if (!slot.isDrawn) drawSlot(slot);
+  const blocks = [...slot.element.querySelectorAll('[data-line]')];
+  const block = blocks.filter((each) => slot.lineOf(each) <= line).at(-1);
+  if (block) unfoldAround(block);
+}
+
 export async function jumpToLine(line: number): Promise<void> {
   await indexed();
+  unfoldLine(line);
   goToLine(line);
-  const slot = slotOfLine(line);
-  const folded = slot?.element.querySelector(
-    `details:not([open]) [data-line="${line - slot.slice.line}"]`,
-  );
-  if (folded) bringToTop(folded);
 }
 
 export async function followLine(line: number): Promise<void> {
   await indexed();
+  unfoldLine(line);
   moveView(() => scrollIntoView(heightOfLine(line)));
 }
 

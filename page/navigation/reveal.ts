@@ -1,7 +1,7 @@
 import { moveView } from '../view/view';
 import { boundsOf, READING_GAP, scrollViewTo, viewHeight, viewTop } from '../view/viewport';
 
-function unfoldAround(element: Element): void {
+export function unfoldAround(element: Element): void {
   for (let parent = element.parentElement; parent; parent = parent.parentElement) {
     if (parent instanceof HTMLDetailsElement) parent.open = true;
   }

@@ -1,7 +1,9 @@
 // Cuts one giant block into pieces: a list by items, a table by rows, anything else by lines.
-import type { Token, Tokens } from 'marked';
+import type { Tokens } from 'marked';
 
-import { skim } from '../markdown/lexer';
+import { skim, type Block } from '../markdown/lexer';
+import { countLineEnds } from '../markdown/rules/sourceLines';
+import { cutIn, holdsBlocks, linesBeforeLastChild } from './cuts';
 import { leadAfter } from './lead';
 import { bareSlice, markdownSlice, type Piece, type Slice } from './slice';
 import { columnWidths } from './tableColumns';
@@ -11,21 +13,24 @@ const PIECE_WEIGHT = 3000;
 /** Only an enormous line makes a piece this heavy. */
 const PLAIN_WEIGHT = 2 * SPLIT_WEIGHT;
 
-const ANY_LINE = /\n(?=.*\S)/g;
-/** Blank lines at the end of a piece of code would be trimmed, so they open the next one. */
-const LINE_AFTER_TEXT = /\S[ \t]*\n(?=\s*\S)/g;
-const NEW_BLOCK = /\n(?=[ \t>]*(?:[-*+] |\d+[.)] |<(?:tr|li|p|div)\b))|\n[ \t>]*\n(?=.*\S)/g;
-
-function lastCut(window: string, pattern: RegExp): number {
-  const match = [...window.matchAll(pattern)].at(-1);
-  return match ? match.index + match[0].length : 0;
-}
-
-/** A cut always leaves a line of the block over, so the next piece is sure to belong to it. */
-function cutIn(window: string, block: Token): { length: number; midBlock: boolean } {
-  const atNewBlock = block.type === 'code' ? 0 : lastCut(window, NEW_BLOCK);
-  const length = atNewBlock || lastCut(window, block.type === 'code' ? LINE_AFTER_TEXT : ANY_LINE);
-  return { length: length || window.length, midBlock: !atNewBlock };
+/** The next stretch of the block. It is longer where a short one would end inside its first item. */
+function readAhead(
+  text: string,
+  offset: number,
+  lead: string,
+): { window: string; blocks: Block[] } {
+  const read = (weight: number): { window: string; blocks: Block[] } => {
+    const window = windowAt(text, offset, weight);
+    return { window, blocks: skim(lead + window) };
+  };
+  const short = read(PIECE_WEIGHT);
+  const [block, next] = short.blocks;
+  const endsInFirstItem =
+    block &&
+    !next &&
+    holdsBlocks(block.token) &&
+    linesBeforeLastChild(block.token) <= countLineEnds(lead);
+  return endsInFirstItem ? read(SPLIT_WEIGHT) : short;
 }
 
 function* plainPieces(source: string, piece: Piece): Generator<Slice> {
@@ -43,14 +48,14 @@ export function* splitBlock(text: string, start: number): Generator<Slice, numbe
   let columns: number[] | undefined;
 
   for (let offset = start; ;) {
-    const window = windowAt(text, offset, PIECE_WEIGHT);
-    const [block, next] = skim(lead + window);
+    const { window, blocks: ahead } = readAhead(text, offset, lead);
+    const [block, next] = ahead;
     if (!block || (next && next.start <= lead.length)) return offset;
 
     const isLast = Boolean(next) || offset + window.length === text.length;
     const { length, midBlock } = isLast
       ? { length: next ? next.start - lead.length : window.length, midBlock: false }
-      : cutIn(window, block.token);
+      : cutIn(window, block.token, countLineEnds(lead));
     if (block.token.type === 'table') {
       columns ??= columnWidths(block.token as Tokens.Table, text, offset);
     }

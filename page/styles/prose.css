@@ -52,11 +52,6 @@ h6 {
   font-size: 0.9rem;
 }
 
-/* A paragraph in a quote or a box finds its own direction. Top-level blocks have dir="auto". */
-:is(blockquote, details) > p {
-  unicode-bidi: plaintext;
-}
-
 a[href] {
   color: var(--accent);
   text-decoration: underline 1px var(--accent-wash);

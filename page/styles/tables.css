@@ -4,6 +4,17 @@
   border-radius: var(--radius-block);
 }
 
+/* A shade at an edge says that more columns lie beyond it. At either end, paper slides over it. */
+@media screen {
+  .table {
+    background:
+      linear-gradient(to right, var(--paper) 50%, transparent) left / 40px 100% no-repeat local,
+      linear-gradient(to left, var(--paper) 50%, transparent) right / 40px 100% no-repeat local,
+      linear-gradient(to right, var(--line), transparent) left / 16px 100% no-repeat,
+      linear-gradient(to left, var(--line), transparent) right / 16px 100% no-repeat;
+  }
+}
+
 table {
   float: none;
   width: 100%;

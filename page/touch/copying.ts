@@ -4,6 +4,7 @@ import type { Tokens } from 'marked';
 import { post } from '../app';
 import { closestTo } from '../dom';
 import { skim } from '../markdown/lexer';
+import { tokensOfType } from '../markdown/tokens';
 import { beginsBlock } from '../slicing/slice';
 import { indexed } from '../view/opening';
 import { slotOf } from '../view/slots';
@@ -12,24 +13,25 @@ import { article } from '../view/viewport';
 const LONG_PRESS_MS = 450;
 const SLOP = 10;
 
-/** All of the split code block that `line` is in. */
-async function wholeBlockAt(line: number): Promise<string> {
+const withoutLastLineEnd = (text: string): string => text.replace(/\n$/, '');
+
+/** The code blocks in the split block that `line` is in, each one whole. */
+async function wholeCodeAt(line: number): Promise<string[]> {
   const index = await indexed();
   const position = index.positionOfLine(line);
   const starts = index.slices.map(beginsBlock);
   const end = starts.indexOf(true, position + 1);
   const pieces = index.slices.slice(starts.lastIndexOf(true, position), end < 0 ? undefined : end);
-  const source = pieces.map((piece) => piece.source).join('');
-  return (skim(source)[0]?.token as Partial<Tokens.Code>).text ?? source;
+  const tokens = skim(pieces.map(({ source }) => source).join('')).map(({ token }) => token);
+  return tokensOfType<Tokens.Code>(tokens, 'code').map(({ text }) => withoutLastLineEnd(text));
 }
 
 export async function copyCode(frame: Element): Promise<void> {
+  const shown = withoutLastLineEnd(frame.querySelector('pre')?.textContent ?? '');
   const slice = slotOf(frame)?.slice;
-  const text =
-    slice?.piece?.of === 'code'
-      ? await wholeBlockAt(slice.line)
-      : (frame.querySelector('pre')?.textContent ?? '');
-  post({ type: 'copyCode', text: text.replace(/\n$/, '') });
+  const wholes = slice?.piece ? await wholeCodeAt(slice.line) : [];
+  const whole = wholes.includes(shown) ? shown : wholes.find((code) => code.includes(shown));
+  post({ type: 'copyCode', text: whole ?? shown });
 }
 
 export function startLongPressToCopy(): void {

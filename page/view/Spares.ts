@@ -23,9 +23,11 @@ export function forgetBlock(block: Element): void {
 export class Spares {
   private readonly blocks = new Map<string | undefined, Element[]>();
   private readonly figures: HTMLElement[];
+  private readonly details: HTMLDetailsElement[];
 
   constructor(holders: Element[]) {
     this.figures = holders.flatMap(figuresIn);
+    this.details = holders.flatMap((holder) => [...holder.querySelectorAll('details')]);
     for (const block of holders.flatMap((holder) => [...holder.children])) {
       const alike = this.blocks.get(keys.get(block));
       if (alike) alike.push(block);
@@ -42,6 +44,10 @@ export class Spares {
         if (lines[index]) dataset.line = lines[index];
       });
       block.replaceWith(spare);
+    }
+
+    for (const details of drawn.querySelectorAll('details')) {
+      if (this.details.shift()?.open) details.open = true;
     }
 
     // A diagram that is being edited keeps its last picture until the next one is ready.

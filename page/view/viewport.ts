@@ -5,7 +5,8 @@ export const article = document.querySelector('article') as HTMLElement;
 /** The line being read is this far below the top of the screen. */
 export const READING_GAP = 12;
 
-export const viewTop = (): number => visualViewport?.pageTop ?? scrollY;
+/** `scrollY` serves unless zoomed in, since it is sure to follow a script's scrolling at once. */
+export const viewTop = (): number => (visualViewport?.offsetTop ? visualViewport.pageTop : scrollY);
 export const viewHeight = (): number => visualViewport?.height ?? innerHeight;
 export const viewBottom = (): number => viewTop() + viewHeight();
 

@@ -103,6 +103,23 @@ test('a split fence looks like one block and copies whole', async ({ page, reade
   expect(second.y).toBeCloseTo(first.y + first.height, 1);
 });
 
+test('code copies whole from inside a split list, and with an enormous line', async ({
+  page,
+  reader,
+}) => {
+  const long = lines(5000, (n) => `line ${n}`).trimEnd();
+  const wide = `first\n${'{"a":1},'.repeat(20_000)}\nlast`;
+  for (const [code, text] of [
+    [long, `- Step\n${`~~~\n${long}\n~~~`.replace(/^/gm, '  ')}`],
+    [wide, `~~~\n${wide}\n~~~`],
+  ]) {
+    await reader.show(text!);
+    const copied = reader.next('copyCode');
+    await page.getByRole('button', { name: 'Copy code' }).first().tap();
+    expect((await copied).text === code).toBe(true);
+  }
+});
+
 test('the pieces of a split table share their columns and scroll as one', async ({
   page,
   reader,

@@ -78,6 +78,12 @@ test('Arabic sits at the right edge, and English and code at the left', async ({
   expect((await edges('code')).left).toBeLessThan(40);
 });
 
+test('a block takes the direction of most of its words', async ({ page, reader }) => {
+  await reader.show('API هي واجهة برمجة التطبيقات.\n\nThe word سلام means peace.');
+  await expect(page.locator('p').first()).toHaveCSS('direction', 'rtl');
+  await expect(page.locator('p').last()).toHaveCSS('direction', 'ltr');
+});
+
 test('box-drawing art lines up, joins and scrolls', async ({ page, reader }) => {
   await reader.show(textOf('box-art-a.md'));
   await page.evaluate(() => document.fonts.ready);

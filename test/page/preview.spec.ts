@@ -71,6 +71,15 @@ test('it follows the cursor only when that is out of view', async ({ page, reade
   await expect(heading(page, 'Just typed')).toBeInViewport();
 });
 
+test('details open for the cursor, and stay open while typing', async ({ page, reader }) => {
+  const folded = (words) => `<details>\n\n${words}\n\n</details>`;
+  await reader.show(folded('Old'));
+  await reader.send({ type: 'follow', line: 3 });
+  await expect(page.getByText('Old')).toBeVisible();
+  await reader.send({ type: 'update', text: folded('New') });
+  await expect(page.getByText('New')).toBeVisible();
+});
+
 test('the text has the last word over a tick', async ({ page, reader }) => {
   await reader.show('- [ ] Task');
   await page.getByRole('checkbox').tap();
