@@ -1,6 +1,6 @@
 import type { Links } from 'marked';
 
-import { plainHtml } from '../markdown/html';
+import { plainHtml, renderPlainCode } from '../markdown/html';
 import { renderExcerpt, renderMarkdown, type Surroundings } from '../markdown/renderMarkdown';
 import { noteHtml } from '../markdown/rules/footnotes';
 import { frontMatterHtml } from '../markdown/rules/frontMatter';
@@ -36,7 +36,7 @@ function footnotesHtml({ footnotes, firstNote = 1 }: PlacedSlice, index: Documen
 export function renderSlice(slice: PlacedSlice, index: DocumentIndex): string {
   switch (slice.kind) {
     case 'plain':
-      return plainHtml(slice.source);
+      return slice.piece?.of === 'code' ? renderPlainCode(slice.source) : plainHtml(slice.source);
     case 'frontMatter':
       return frontMatterHtml(slice.source);
     case 'footnotes':

@@ -5,13 +5,12 @@ import { skim, type Block } from '../markdown/lexer';
 import { countLineEnds } from '../markdown/rules/sourceLines';
 import { cutIn, holdsBlocks, linesBeforeLastChild } from './cuts';
 import { leadAfter } from './lead';
-import { bareSlice, markdownSlice, type Piece, type Slice } from './slice';
+import { createPlainSlices, isolateOversizedLines, truncateLine } from './oversizedLines';
+import { markdownSlice, type Piece, type Slice } from './slice';
 import { columnWidths } from './tableColumns';
-import { SPLIT_WEIGHT, weigh, windowAt } from './weight';
+import { SPLIT_WEIGHT, windowAt } from './weight';
 
 const PIECE_WEIGHT = 3000;
-/** Only an enormous line makes a piece this heavy. */
-const PLAIN_WEIGHT = 2 * SPLIT_WEIGHT;
 
 /** The next stretch of the block. It is longer where a short one would end inside its first item. */
 function readAhead(
@@ -33,15 +32,6 @@ function readAhead(
   return endsInFirstItem ? read(SPLIT_WEIGHT) : short;
 }
 
-function* plainPieces(source: string, piece: Piece): Generator<Slice> {
-  const runs = source.match(/[^]{1,3000}$|[^]{2000,3000}\s|[^]{1,3000}/gu) ?? [];
-  for (const [index, run] of runs.entries()) {
-    const isFirst = piece.isFirst && index === 0;
-    const isLast = piece.isLast && index === runs.length - 1;
-    yield bareSlice('plain', run, { ...piece, isFirst, isLast });
-  }
-}
-
 /** Yields the pieces of the block that begins at `start`, and returns where it ends. */
 export function* splitBlock(text: string, start: number): Generator<Slice, number> {
   let lead = '';
@@ -60,16 +50,22 @@ export function* splitBlock(text: string, start: number): Generator<Slice, numbe
       columns ??= columnWidths(block.token as Tokens.Table, text, offset);
     }
 
-    const source = window.slice(0, length);
-    const piece = { of: block.token.type, lead, isFirst: offset === start, isLast, columns };
-    if (weigh(source) > PLAIN_WEIGHT) {
-      yield* plainPieces(source, piece);
-    } else {
-      const blocks = skim(lead + source);
-      yield markdownSlice(source, blocks, piece);
-      lead = leadAfter(blocks.at(-1)?.token, midBlock);
+    const cutOffset = offset + length;
+    for (const { source, isOversized } of isolateOversizedLines(window.slice(0, length))) {
+      const endsAtCut = offset + source.length === cutOffset;
+      const piece: Piece = {
+        of: block.token.type,
+        lead,
+        isFirst: offset === start,
+        isLast: isLast && endsAtCut,
+        columns,
+      };
+      const blocks = skim(lead + (isOversized ? truncateLine(source) : source));
+      if (isOversized) yield* createPlainSlices(source, piece);
+      else yield markdownSlice(source, blocks, piece);
+      lead = leadAfter(blocks.at(-1)?.token, midBlock || !endsAtCut);
+      offset += source.length;
     }
-    offset += length;
     if (isLast) return offset;
   }
 }

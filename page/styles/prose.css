@@ -160,4 +160,5 @@ summary + * {
 
 .plain {
   white-space: pre-wrap;
+  overflow-wrap: anywhere;
 }

@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
+import type { HostedPage } from '../../scripts/page/hostPage';
 import { lines } from '../support/markdownDocuments';
 import { expect, frames, test } from './reader';
 
@@ -90,9 +92,7 @@ test('code is copied by its button and by a long press, but not by a tap', async
 test('a split fence looks like one block and copies whole', async ({ page, reader }) => {
   const code = lines(20_000, (n) => `line ${n}`);
   await reader.show(`\`\`\`\n${code}\`\`\`\n\nAfter`);
-  const copied = reader.next('copyCode');
-  await page.getByRole('button', { name: 'Copy code' }).tap();
-  expect((await copied).text === code.trimEnd()).toBe(true);
+  expect(await copyFirstCodeBlock(page, reader)).toBe(code.trimEnd());
 
   await page
     .locator('pre')
@@ -103,21 +103,23 @@ test('a split fence looks like one block and copies whole', async ({ page, reade
   expect(second.y).toBeCloseTo(first.y + first.height, 1);
 });
 
-test('code copies whole from inside a split list, and with an enormous line', async ({
-  page,
-  reader,
-}) => {
-  const long = lines(5000, (n) => `line ${n}`).trimEnd();
-  const wide = `first\n${'{"a":1},'.repeat(20_000)}\nlast`;
-  for (const [code, text] of [
-    [long, `- Step\n${`~~~\n${long}\n~~~`.replace(/^/gm, '  ')}`],
-    [wide, `~~~\n${wide}\n~~~`],
-  ]) {
-    await reader.show(text!);
-    const copied = reader.next('copyCode');
-    await page.getByRole('button', { name: 'Copy code' }).first().tap();
-    expect((await copied).text === code).toBe(true);
-  }
+async function copyFirstCodeBlock(page: Page, reader: HostedPage) {
+  const message = reader.next('copyCode');
+  await page.getByRole('button', { name: 'Copy code' }).first().tap();
+  return (await message).text;
+}
+
+test('a fence inside a split list copies whole', async ({ page, reader }) => {
+  const code = lines(5000, (n) => `line ${n}`).trimEnd();
+  const indentedFence = `~~~\n${code}\n~~~`.replace(/^/gm, '  ');
+  await reader.show(`- Step\n${indentedFence}`);
+  expect(await copyFirstCodeBlock(page, reader)).toBe(code);
+});
+
+test('a fence with an oversized line copies whole', async ({ page, reader }) => {
+  const code = `first\n${'{"a":1},'.repeat(20_000)}\nlast`;
+  await reader.show(`~~~\n${code}\n~~~`);
+  expect(await copyFirstCodeBlock(page, reader)).toBe(code);
 });
 
 test('the pieces of a split table share their columns and scroll as one', async ({

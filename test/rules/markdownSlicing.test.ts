@@ -83,6 +83,26 @@ describe('a giant block is split and loses nothing', () => {
   });
 });
 
+describe('the block after an oversized line', () => {
+  const oversizedLine = '{"a":1},'.repeat(10_000);
+
+  test.each([
+    ['fence', `~~~\nfirst\n${oversizedLine}\n*last*\n~~~`, '<code>*last*\n</code></pre>'],
+    ['one-line fence', `~~~json\n${oversizedLine}\n~~~`, '</code></pre>'],
+    [
+      'fence in an item',
+      `- Step\n  ~~~\n  ${oversizedLine}\n  *last*\n  ~~~`,
+      '<code>*last*\n</code></pre></li></ul>',
+    ],
+    ['list', `1. first\n1. ${oversizedLine}\n1. last`, '<ol start="3"><li>last</li></ol>'],
+    ['table', `| a |\n|---|\n| ${oversizedLine} |\n| last |`, '<td>last</td></tr></tbody></table>'],
+    ['quote', `> ${oversizedLine}\n>\n> *last*`, '<p><em>last</em></p></blockquote>'],
+  ])('resumes as a %s and then closes', (_, block, expectedEnd) => {
+    const expectedSuffix = `${expectedEnd}<h1>After</h1>`;
+    expect(html(`${block}\n\n# After\n`).slice(-expectedSuffix.length)).toBe(expectedSuffix);
+  });
+});
+
 test('a split list keeps its numbering, even when every item is written as 1', () => {
   const lists = html(lines(5000, (n) => `1. item ${n}`)).matchAll(
     /<ol start="(\d+)"><li>item (\d+)/g,
