@@ -23,6 +23,19 @@ export function takePlaceOf(block: HTMLElement, frame: HTMLElement): void {
   block.replaceWith(frame);
 }
 
+/** Like `replaceChildren`, but a child that stays is not detached, so it keeps its layout. */
+export function reconcileChildren(parent: Element, children: ChildNode[]): void {
+  const retained = new Set(children);
+  for (const child of [...parent.childNodes]) {
+    if (!retained.has(child)) child.remove();
+  }
+  let cursor = parent.firstChild;
+  for (const child of children) {
+    if (child === cursor) cursor = cursor.nextSibling;
+    else parent.insertBefore(child, cursor);
+  }
+}
+
 /** Parses HTML where nothing in it loads or runs. For reading its text, never for showing. */
 export function parseInert(html: string): DocumentFragment {
   const template = document.createElement('template');

@@ -3,9 +3,7 @@ import type { Links } from 'marked';
 
 import { setTaskBox } from '@/core/lines';
 
-import { BoundedLexer } from '../markdown/lexer';
 import type { Footnote } from '../markdown/rules/footnotes';
-import { wordsOf } from '../markdown/tokens';
 import { reslice } from './reslice';
 import { bareSlice, type Slice, type SliceHeading } from './slice';
 import { sliceText } from './slicer';
@@ -23,13 +21,6 @@ export interface PlacedSlice extends Slice {
 export type PlacedHeading = SliceHeading & { anchor: string };
 
 const NOTES_A_SLICE = 25;
-
-function wordsInHeading(source: string): string {
-  if (!/[[<&_\\]/.test(source)) return source;
-  // What a reference points to may not be known yet, and is not needed.
-  const inline = source.slice(0, 1000).replace(/\]\[[^\]]*\]/g, ']()');
-  return wordsOf(new BoundedLexer(inline).inlineTokens(inline)).replace(/&#?\w+;/g, '');
-}
 
 /** A text's slices and what they share: headings, links and footnotes. It grows on demand. */
 export class DocumentIndex {
@@ -96,7 +87,7 @@ export class DocumentIndex {
     const line = this.nextLine;
     const anchors: string[] = [];
     for (const heading of slice.headings) {
-      const anchor = this.slugger.slug(wordsInHeading(heading.source));
+      const anchor = this.slugger.slug(heading.plainText);
       this.headings.push({ ...heading, line: line + heading.line, anchor });
       if (!heading.isHtml) anchors.push(anchor);
     }

@@ -1,14 +1,16 @@
 import type { Token, Tokens } from 'marked';
 
-import type { Block } from '../markdown/lexer';
+import { BoundedLexer, type Block } from '../markdown/lexer';
 import { footnotesIn, referencesIn, type Footnote } from '../markdown/rules/footnotes';
 import { countLineEnds, lineCounter } from '../markdown/rules/sourceLines';
-import { tokensOfType } from '../markdown/tokens';
+import { tokensOfType, wordsOf } from '../markdown/tokens';
 
 export interface SliceHeading {
   level: number;
   /** Its inline Markdown. */
   source: string;
+  /** `source` without markup. Stored so that an edit does not parse every heading again. */
+  plainText: string;
   /** Counted from the slice's first line, which is 0. */
   line: number;
   isHtml: boolean;
@@ -40,7 +42,14 @@ export interface Slice {
 
 const HTML_HEADING = /<!--[^]*?(?:-->|$)|<h([1-6])\b[^>]*>([^]{0,2000}?)<\/h\1>/gi;
 
-function headingsIn(token: Token, line: number): SliceHeading[] {
+function stripInlineMarkup(source: string): string {
+  if (!/[[<&_\\]/.test(source)) return source;
+  // Reference links become inline links, because their definitions may not be indexed yet.
+  const inline = source.slice(0, 1000).replace(/\]\[[^\]]*\]/g, ']()');
+  return wordsOf(new BoundedLexer(inline).inlineTokens(inline)).replace(/&#?\w+;/g, '');
+}
+
+function findHeadings(token: Token, line: number): Omit<SliceHeading, 'plainText'>[] {
   if (token.type === 'html') {
     return [...token.raw.matchAll(HTML_HEADING)]
       .filter(([, level]) => level)
@@ -80,9 +89,9 @@ export function markdownSlice(source: string, blocks: Block[], piece?: Piece): S
   const hasFootnotes = source.includes('[^');
   return {
     ...bareSlice('markdown', source, piece),
-    headings: blocks.flatMap(({ token, start }) =>
-      headingsIn(token, lineAt(start) - countLineEnds(lead)),
-    ),
+    headings: blocks
+      .flatMap(({ token, start }) => findHeadings(token, lineAt(start) - countLineEnds(lead)))
+      .map((heading) => ({ ...heading, plainText: stripInlineMarkup(heading.source) })),
     definitions: source.includes(']:') ? tokensOfType<Tokens.Def>(tokens, 'def') : [],
     footnotes: hasFootnotes ? footnotesIn(tokens) : [],
     footnoteReferences: hasFootnotes ? referencesIn(tokens) : [],

@@ -1,5 +1,5 @@
 import { drawSlice } from '../blocks/drawSlice';
-import { create } from '../dom';
+import { create, reconcileChildren } from '../dom';
 import type { DocumentIndex, PlacedSlice } from '../slicing/DocumentIndex';
 import { renderSlice } from '../slicing/renderSlice';
 import { estimateHeight } from './estimateHeight';
@@ -35,8 +35,9 @@ export class Slot {
 
     const drawn = drawSlice(this.slice, index, html);
     rememberBlocks(drawn);
-    spares.reuseIn(drawn);
-    this.element.replaceChildren(drawn);
+    const blocks = [...drawn.childNodes].map((block) => spares.reuseBlock(block));
+    reconcileChildren(this.element, blocks);
+    spares.restoreState(this.element);
     this.element.style.height = '';
     for (const details of this.details()) details.open = this.unfolded.shift() ?? details.open;
     return true;

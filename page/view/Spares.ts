@@ -35,23 +35,26 @@ export class Spares {
     }
   }
 
-  reuseIn(drawn: DocumentFragment): void {
-    for (const block of [...drawn.children]) {
-      const spare = this.blocks.get(keys.get(block))?.shift();
-      if (!spare) continue;
-      const lines = withLines(block).map(({ dataset }) => dataset.line);
-      withLines(spare).forEach(({ dataset }, index) => {
-        if (lines[index]) dataset.line = lines[index];
-      });
-      block.replaceWith(spare);
-    }
+  /** Returns the existing element that equals `block`, with its line numbers updated, or `block`. */
+  reuseBlock(block: ChildNode): ChildNode {
+    if (!(block instanceof Element)) return block;
+    const existingBlock = this.blocks.get(keys.get(block))?.shift();
+    if (!existingBlock) return block;
+    const lines = withLines(block).map(({ dataset }) => dataset.line);
+    withLines(existingBlock).forEach(({ dataset }, index) => {
+      if (lines[index]) dataset.line = lines[index];
+    });
+    return existingBlock;
+  }
 
-    for (const details of drawn.querySelectorAll('details')) {
+  /** Copies the state of `details` and diagrams to their replacements in `container`. */
+  restoreState(container: Element): void {
+    for (const details of container.querySelectorAll('details')) {
       if (this.details.shift()?.open) details.open = true;
     }
 
     // A diagram that is being edited keeps its last picture until the next one is ready.
-    const figures = figuresIn(drawn);
+    const figures = figuresIn(container);
     const earlier = this.figures.splice(0, figures.length);
     figures.forEach((figure, index) => {
       const last = earlier[index];

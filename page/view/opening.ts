@@ -80,6 +80,8 @@ async function revise(text: string): Promise<void> {
     if (index.isPartial) index.ticks.forEach((checked, line) => revision.setTask(line, checked));
     changeInPlace(() => changeTo(revision, readingLine()));
     noteIfEmpty();
+    // `finish` renders every drawn slot again, which must not delay the edited block.
+    await afterPaint();
   }
   await finish(revision);
 }

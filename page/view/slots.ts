@@ -81,12 +81,18 @@ export function changeTo(next: DocumentIndex, nearLine: number): void {
   let tail = 0;
   while (tail < most && holds(slots.at(-1 - tail), slices.at(-1 - tail))) tail += 1;
 
+  // An edit within one slice keeps that slot, so its unchanged blocks need no new layout.
+  const isSingleSliceEdit = slots.length === slices.length && head + tail === slots.length - 1;
+  const editedSlot = isSingleSliceEdit ? slots[head] : undefined;
+  if (editedSlot) head += 1;
+
   const removed = slots.slice(head, slots.length - tail);
   const added = slices.slice(head, slices.length - tail).map((slice) => new Slot(slice));
   const following = slots.slice(slots.length - tail);
   index = next;
   slots = [...slots.slice(0, head), ...added, ...following];
   slots.forEach((slot, position) => (slot.slice = slices[position] ?? slot.slice));
+  if (editedSlot?.isDrawn) drawSlot(editedSlot);
 
   const replaced = removed.filter(({ isDrawn }) => isDrawn);
   for (const slot of replaced) announce('leaving', slot);

@@ -22,6 +22,19 @@ test('an edit draws only the block that changed', async ({ page, reader }) => {
   expect((await toggled).line).toBe(11);
 });
 
+test('an edit keeps the horizontal scroll offset of an adjacent block', async ({
+  page,
+  reader,
+}) => {
+  const fence = `~~~\n${'wide '.repeat(100)}\n~~~`;
+  await reader.show(`Old\n\n${fence}`);
+  await page.locator('pre').evaluate((pre) => pre.scrollTo(200, 0));
+
+  await reader.send({ type: 'update', text: `New\n\n${fence}` });
+  await expect(page.getByText('New')).toBeVisible();
+  await expect(page.locator('pre')).toHaveJSProperty('scrollLeft', 200);
+});
+
 test('a diagram being edited never goes blank, and its neighbour is left alone', async ({
   page,
   reader,
