@@ -21,6 +21,10 @@ li + li > p:first-child {
   margin-top: 10px;
 }
 
+li:not(:last-child) > :is(.code, .table, .diagram):last-child {
+  margin-bottom: var(--gap);
+}
+
 li::marker {
   color: var(--faint);
 }

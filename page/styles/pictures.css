@@ -68,6 +68,8 @@ button.image::before {
   position: relative;
   min-height: var(--touch);
   padding: 12px;
+  /* Clears the expand icon. In print, `--touch` is 0 and there is no icon. */
+  padding-top: max(12px, var(--touch) - 14px);
   border: 1px solid var(--line);
   border-radius: var(--radius-block);
   overflow: hidden;

@@ -181,3 +181,13 @@ test("the viewer's copy has every shape and label where the page has it", async 
     expect.soft(misplaced, source.split('\n')[0]).toEqual([]);
   }
 });
+
+test('a full-width diagram starts below the expand icon', async ({ page, reader }) => {
+  const svg = await showDiagram(page, reader, 'sequenceDiagram\n A->>B: One\n B->>C: Two');
+  const iconBottom = await page.getByRole('button', { name: 'Open diagram' }).evaluate((button) => {
+    const { top, height } = button.getBoundingClientRect();
+    const iconHeight = parseFloat(getComputedStyle(button, '::before').height);
+    return top + (height + iconHeight) / 2;
+  });
+  expect((await svg.boundingBox())!.y).toBeGreaterThanOrEqual(iconBottom);
+});
