@@ -19,6 +19,9 @@ jest.mock(
 );
 // It looks for a running Metro.
 jest.mock('@expo/metro-runtime', () => ({}));
+const mockLoadBundle = jest.fn((name) => ({ default: `${name} script` }));
+jest.mock('@/generated/mermaid', () => mockLoadBundle('mermaid'));
+jest.mock('@/generated/maths', () => mockLoadBundle('maths'));
 configure({ asyncUtilTimeout: 60_000 });
 
 const PLAN = '# Plan\n\n- [ ] Pack\n';
@@ -77,6 +80,17 @@ test('warm: each attachment opens in the Reader', async () => {
   await expectReader('Trip plan', PLAN);
   await act(async () => openWith(attach('Other.md', '# Other'), 'warm'));
   await expectReader('Other', '# Other');
+});
+
+test('Mermaid and maths are not loaded until the page requests one', async () => {
+  openWith(attach('Trip plan.md', PLAN), 'cold');
+  await launch();
+  await expectReader('Trip plan', PLAN);
+  expect(mockLoadBundle).not.toHaveBeenCalled();
+
+  await pageSays({ type: 'needBundle', bundle: 'mermaid' });
+  await pageSays({ type: 'needBundle', bundle: 'maths' });
+  expect(mockLoadBundle.mock.calls).toEqual([['mermaid'], ['maths']]);
 });
 
 test('a tick is stored, and shared under the name of the file', async () => {
