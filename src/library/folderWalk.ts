@@ -3,8 +3,8 @@ import type { FolderAccess, FolderEntry } from '@/core/files';
 
 import type { ListingReport } from './types';
 
-const MAX_DEPTH = 5;
-const MAX_FILES = 2000;
+export const MAX_LISTING_DEPTH = 5;
+export const MAX_LISTING_FILE_COUNT = 2000;
 
 export interface Walk {
   files: FolderEntry[];
@@ -41,15 +41,15 @@ export async function walkFolder(folderAccess: FolderAccess, root: string): Prom
         if (!isHidden && isMarkdownFileName(entry.name)) files.push(entry);
       } else if (isHidden || entry.name === 'node_modules') {
         leftOut.skippedFolders++;
-      } else if (folder.depth === MAX_DEPTH) {
+      } else if (folder.depth === MAX_LISTING_DEPTH) {
         leftOut.foldersTooDeep++;
       } else {
         waiting.push({ uri: entry.uri, depth: folder.depth + 1 });
       }
     }
-    if (files.length > MAX_FILES) {
+    if (files.length > MAX_LISTING_FILE_COUNT) {
       leftOut.overFileLimit = true;
-      return { files: files.slice(0, MAX_FILES), leftOut, isComplete: false };
+      return { files: files.slice(0, MAX_LISTING_FILE_COUNT), leftOut, isComplete: false };
     }
   }
   return { files, leftOut, isComplete };

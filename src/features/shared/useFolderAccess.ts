@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { MAX_LISTING_DEPTH, MAX_LISTING_FILE_COUNT } from '@/library/folderWalk';
 import type { ListingReport } from '@/library/types';
 import { useServices } from '@/services';
 import { tell } from '@/ui/ask';
@@ -28,7 +29,7 @@ export function useFolderAccess(): FolderAccessActions {
   return useMemo(() => {
     async function showAdded(report: ListingReport | null): Promise<void> {
       if (!keepsGrants && report)
-        await tell(headline(report), [ONE_TIME_HINT, ...omissions(report)].join('\n\n'));
+        await tell(headline(report), [ONE_TIME_HINT, ...describeOmissions(report)].join('\n\n'));
       // The likeliest reason to leave the picker with nothing.
       else if (keepsGrants && !report) showToast('note', DOWNLOAD_FOLDER_HINT);
       else showListing(report);
@@ -43,7 +44,7 @@ export function useFolderAccess(): FolderAccessActions {
 
 function showListing(report: ListingReport | null): void {
   if (!report) return;
-  const leftOut = omissions(report);
+  const leftOut = describeOmissions(report);
   if (leftOut.length === 0) return showToast('done', headline(report));
   showToast('note', `${headline(report)}. Some things were left out.`, {
     label: 'Details',
@@ -55,14 +56,15 @@ function headline({ added, label }: ListingReport): string {
   return added > 0 ? `Added ${counted(added, 'file')} from ${label}` : `No new files in ${label}`;
 }
 
-function omissions({ leftOut }: ListingReport): string[] {
+function describeOmissions({ leftOut }: ListingReport): string[] {
   const { refusedFiles, skippedFolders, foldersTooDeep, overFileLimit } = leftOut;
   return [
     refusedFiles > 0 &&
       `Skipped ${counted(refusedFiles, 'file')}: too large, unreadable or not text.`,
     skippedFolders > 0 &&
       `Skipped ${counted(skippedFolders, 'folder')}: hidden, unreadable or node_modules.`,
-    foldersTooDeep > 0 && `Skipped ${counted(foldersTooDeep, 'folder')} more than 5 levels deep.`,
-    overFileLimit && `Stopped after the first ${counted(2000, 'file')}.`,
+    foldersTooDeep > 0 &&
+      `Skipped ${counted(foldersTooDeep, 'folder')} more than ${MAX_LISTING_DEPTH} levels deep.`,
+    overFileLimit && `Stopped after the first ${counted(MAX_LISTING_FILE_COUNT, 'file')}.`,
   ].filter((line) => line !== false);
 }
