@@ -24,7 +24,7 @@ const belowFeatures = ['core', 'library', 'theme', 'ui', 'generated', 'services.
 
 const zones = [
   layer('./src/core', 'core'),
-  layer('./src/theme', 'theme'),
+  layer('./src/theme', 'theme', 'generated'),
   layer('./src/library', 'library', 'core'),
   layer('./src/adapters', 'adapters', 'core'),
   layer('./src/ui', 'ui', 'theme'),
