@@ -69,7 +69,7 @@ button.image::before {
   min-height: var(--touch);
   padding: 12px;
   /* Clears the expand icon. In print, `--touch` is 0 and there is no icon. */
-  padding-top: max(12px, var(--touch) - 14px);
+  padding-top: max(12px, var(--touch) - 12px);
   border: 1px solid var(--line);
   border-radius: var(--radius-block);
   overflow: hidden;
