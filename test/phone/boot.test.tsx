@@ -5,8 +5,14 @@ import { disk, isAndroid } from './fakes/storage';
 import './fakes/views';
 import { commands, emit } from './fakes/webView';
 
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { toast } from 'sonner-native';
 
@@ -26,7 +32,9 @@ configure({ asyncUtilTimeout: 60_000 });
 
 const PLAN = '# Plan\n\n- [ ] Pack\n';
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+const createLibrary = jest.spyOn(jest.requireActual('@/library/createLibrary'), 'createLibrary');
 let App;
+let library;
 
 /** The first launch is a new process. The others are a new activity in the same one. */
 async function launch() {
@@ -34,7 +42,8 @@ async function launch() {
     jest.requireActual('../../index');
     App = registerComponent.mock.lastCall![1]();
   }
-  render(<App />);
+  await renderAsync(<App />);
+  library ??= createLibrary.mock.results[0]!.value;
   await waitFor(() => expect(native.ExpoSplashScreen.hide).toHaveBeenCalled());
 }
 
@@ -55,8 +64,8 @@ async function expectReader(name: string, text: string) {
 }
 
 beforeEach(async () => {
+  await library?.documents.remove([...library.store.getState().documents.keys()]);
   resetPhone();
-  await AsyncStorage.clear();
 });
 
 afterEach(() => act(async () => void toast.dismiss()));
@@ -80,6 +89,15 @@ test('warm: each attachment opens in the Reader', async () => {
   await expectReader('Trip plan', PLAN);
   await act(async () => openWith(attach('Other.md', '# Other'), 'warm'));
   await expectReader('Other', '# Other');
+});
+
+test('a recreated activity reuses the library', async () => {
+  await launch();
+  await screen.unmountAsync();
+  createLibrary.mockClear();
+
+  await launch();
+  expect(createLibrary).not.toHaveBeenCalled();
 });
 
 test('Mermaid and maths are not loaded until the page requests one', async () => {
@@ -133,7 +151,6 @@ test('a sheet and the editor mount with their native parts, and an edit is saved
   await press('More');
   await press('Move to folder');
   expect(await screen.findByText('New folder')).toBeOnTheScreen();
-  fireEvent(screen.getByText('New folder'), 'close');
 });
 
 if (isAndroid) {
