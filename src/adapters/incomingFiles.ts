@@ -1,5 +1,6 @@
 import * as Linking from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { dismissBrowser } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import type { IncomingFiles } from '@/core/files';
@@ -25,6 +26,11 @@ function takeOpenedUri(): string | null {
   return uri;
 }
 
+/** On iOS the in-app browser would cover the Reader. `dismissBrowser` rejects if none is open. */
+function closeInAppBrowser(): void {
+  if (Platform.OS === 'ios') dismissBrowser().catch(() => {});
+}
+
 /** Listens from now on, for as long as the app runs. */
 export function watchIncomingFiles(): IncomingFiles {
   const queue = createFileQueue();
@@ -34,6 +40,7 @@ export function watchIncomingFiles(): IncomingFiles {
   function add(uri: string): void {
     if (!uri.startsWith(FILE_SCHEME) || unreleased.has(uri)) return;
     unreleased.add(uri);
+    closeInAppBrowser();
     const file = handedOverFile(uri);
     queue.add({ ...file, release: () => file.release().finally(() => unreleased.delete(uri)) });
   }

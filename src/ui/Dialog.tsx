@@ -21,11 +21,12 @@ interface Props {
   actions: readonly ButtonProps[];
   cancelLabel?: string;
   sticky?: boolean;
+  onShow?(): void;
   children?: ReactNode;
 }
 
 export function Dialog(props: Props): ReactElement {
-  const { overlay, title, actions, cancelLabel = 'Cancel', sticky, children } = props;
+  const { overlay, title, actions, cancelLabel = 'Cancel', sticky, onShow, children } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
@@ -34,7 +35,7 @@ export function Dialog(props: Props): ReactElement {
     actions.every(({ label }) => label.length * fontScale <= SIDE_BY_SIDE_LETTERS);
   const buttons = [...actions, { label: cancelLabel, onPress: () => overlay.close() }];
   return (
-    <Popup overlay={overlay} label={title} dimmed sticky={sticky}>
+    <Popup overlay={overlay} label={title} dimmed sticky={sticky} onShow={onShow}>
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 
 import { radius, space, typography } from '@/theme/tokens';
 import { themedStyles, useTheme } from '@/theme/useTheme';
@@ -7,6 +7,9 @@ import { themedStyles, useTheme } from '@/theme/useTheme';
 import { Dialog } from './Dialog';
 import type { Overlay } from './overlays';
 import { Text } from './Text';
+
+/** Android ignores a keyboard request until the dialog's window has focus, just after `onShow`. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 150 : 0;
 
 interface Props<Result> {
   overlay: Overlay<Result>;
@@ -26,6 +29,7 @@ export function NameDialog<Result>(props: Props<Result>): ReactElement {
   const { overlay, title, fieldLabel, submitLabel, initialName, children } = props;
   const styles = useStyles();
   const { colors } = useTheme();
+  const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<string | null>(null);
@@ -33,8 +37,13 @@ export function NameDialog<Result>(props: Props<Result>): ReactElement {
   const name = typed ?? initialName;
   // While it is being saved, a new name would clash with itself.
   const problem = isSaving ? null : props.problemWith(name);
-  const complaint = (typed === undefined ? null : problem) ?? saveError;
+  const errorMessage = (typed === undefined ? null : problem) ?? saveError;
   const canSubmit = !problem && !isSaving;
+
+  // `autoFocus` is too early on Android, and ignores `selectTextOnFocus` on iOS.
+  function focusInput(): void {
+    setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+  }
 
   async function submit(): Promise<void> {
     if (!canSubmit) return;
@@ -52,10 +61,12 @@ export function NameDialog<Result>(props: Props<Result>): ReactElement {
       overlay={overlay}
       title={title}
       sticky={name !== initialName}
+      onShow={focusInput}
       actions={[{ label: submitLabel, kind: 'primary', disabled: !canSubmit, onPress: submit }]}
     >
-      <View style={styles.field}>
+      <View>
         <TextInput
+          ref={input}
           aria-label={fieldLabel}
           placeholder={fieldLabel}
           placeholderTextColor={colors.faint}
@@ -65,21 +76,16 @@ export function NameDialog<Result>(props: Props<Result>): ReactElement {
           onSubmitEditing={submit}
           submitBehavior="submit"
           enterKeyHint="done"
-          autoFocus
           selectTextOnFocus={typed === undefined}
-          style={[styles.input, Boolean(complaint) && styles.refused]}
+          style={[styles.input, Boolean(errorMessage) && styles.refused]}
         />
-        {complaint && (
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="detail"
-            tone="danger"
-            style={styles.complaint}
-          >
-            {complaint}
-          </Text>
-        )}
+        <View aria-live="polite" collapsable={false}>
+          {errorMessage && (
+            <Text role="alert" variant="detail" tone="danger" style={styles.errorMessage}>
+              {errorMessage}
+            </Text>
+          )}
+        </View>
       </View>
       {children}
     </Dialog>
@@ -87,7 +93,6 @@ export function NameDialog<Result>(props: Props<Result>): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  field: { gap: space.s },
   input: {
     minHeight: 48,
     paddingHorizontal: 14,
@@ -102,5 +107,5 @@ const useStyles = themedStyles((colors) => ({
     outlineWidth: 0,
   },
   refused: { borderColor: colors.danger },
-  complaint: { paddingHorizontal: space.xs },
+  errorMessage: { marginTop: space.s, paddingHorizontal: space.xs },
 }));

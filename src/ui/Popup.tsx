@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/useTheme';
 
 import { fadeIn } from './motion';
 import type { Overlay } from './overlays';
+import { useModalPresentation } from './useModalPresentation';
 
 interface Props {
   overlay: Overlay;
@@ -13,21 +14,29 @@ interface Props {
   dimmed?: boolean;
   /** Ignores taps outside, so that a stray one loses nothing that was typed. */
   sticky?: boolean;
+  onShow?(): void;
   children: ReactNode;
 }
 
 /** The layer over the app on which dialogs and menus stand. */
-export function Popup({ overlay, label, dimmed, sticky, children }: Props): ReactElement {
+export function Popup({ overlay, label, dimmed, sticky, onShow, children }: Props): ReactElement {
   const { colors } = useTheme();
   const { isOpen, close, onClosed } = overlay;
+  const { attempt, isPending, markShown } = useModalPresentation();
 
-  // Android closes a Modal at once, and never calls onDismiss.
+  // `onDismiss` never fires on Android, or for a Modal that iOS has not presented.
   useEffect(() => {
-    if (!isOpen && Platform.OS === 'android') onClosed();
-  }, [isOpen, onClosed]);
+    if (!isOpen && (Platform.OS === 'android' || isPending)) onClosed();
+  }, [isOpen, isPending, onClosed]);
+
+  function handleShow(): void {
+    markShown();
+    onShow?.();
+  }
 
   return (
     <Modal
+      key={attempt}
       aria-label={label}
       visible={isOpen}
       transparent
@@ -35,6 +44,7 @@ export function Popup({ overlay, label, dimmed, sticky, children }: Props): Reac
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => close()}
+      onShow={handleShow}
       onDismiss={onClosed}
     >
       <Animated.View

@@ -9,7 +9,7 @@ import type { Overlay } from './overlays';
 import { BAR_TEXT_GROWTH, Text } from './Text';
 import { CloseButton } from './TitleBar';
 
-/** Material's limit. Android lays the content out at the window's width even past it. */
+/** Material's limit. Past it, Android centres a parent of the window's width over the sheet. */
 const MAX_WIDTH = 640;
 
 interface Props {
@@ -70,7 +70,14 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.canvas,
     boxShadow: `0 0 0 1px ${colors.line}`,
   },
-  content: { maxWidth: MAX_WIDTH, gap: space.m, padding: space.l, paddingTop: space.s },
+  content: {
+    width: '100%',
+    maxWidth: MAX_WIDTH,
+    alignSelf: 'center',
+    gap: space.m,
+    padding: space.l,
+    paddingTop: space.s,
+  },
   handle: {
     alignSelf: 'center',
     width: 40,

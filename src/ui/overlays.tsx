@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { create } from 'zustand';
 
 /** A dialog, menu or sheet that is being presented, and may close with a result. */
@@ -38,8 +38,15 @@ export function dismissOverlay(): void {
   if (current) useRequests.setState([{ ...current, isDismissed: true }, ...waiting], true);
 }
 
+function cancelRequests(): void {
+  for (const request of useRequests.getState()) request.resolve(undefined);
+  useRequests.setState([], true);
+}
+
 export function OverlayHost(): ReactElement | null {
   const current = useRequests((requests) => requests[0]);
+  // The queue outlives the screens when Android recreates the activity.
+  useEffect(() => cancelRequests, []);
   return current ? <Presented key={current.id} request={current} /> : null;
 }
 

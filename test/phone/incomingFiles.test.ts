@@ -1,4 +1,4 @@
-import { resetPhone } from './fakes';
+import { native, resetPhone } from './fakes';
 import { attach, openWith, shareToApp } from './fakes/intents';
 import { bytesOf, disk, DOCUMENTS, isAndroid, textOf, uriOfPath } from './fakes/storage';
 
@@ -30,6 +30,13 @@ test('files opened while the app runs arrive in order', async () => {
   openWith(attach('b.md', 'b'), 'warm');
 
   expect(await names()).toEqual(['a.md', 'b.md']);
+});
+
+test('an incoming file dismisses the in-app browser on iOS', () => {
+  listen();
+  openWith(attach('a.md', 'a'), 'warm');
+
+  expect(native.ExpoWebBrowser.dismissBrowser).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
 });
 
 test('files that come during start-up wait for the app, announced or not', async () => {

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { PageChannel, PageEvent } from '@/core/pageMessages';
 import { formatCount } from '@/features/shared/format';
@@ -49,18 +50,13 @@ export function FindBar({ page, onClose }: Props): ReactElement {
         onChangeText={find}
         onSubmitEditing={stepBy(1)}
         trailing={
-          hasQuery &&
-          found && (
-            <Text
-              role="status"
-              aria-live="polite"
-              variant="detail"
-              tone="faint"
-              maxFontSizeMultiplier={1}
-            >
-              {formatCount(found.current)}/{formatCount(found.count)}
-            </Text>
-          )
+          <View aria-live="polite" collapsable={false}>
+            {hasQuery && found && (
+              <Text role="status" variant="detail" tone="faint" maxFontSizeMultiplier={1}>
+                {formatCount(found.current)}/{formatCount(found.count)}
+              </Text>
+            )}
+          </View>
         }
       />
       <Pill>

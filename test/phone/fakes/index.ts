@@ -19,7 +19,10 @@ export const native = {
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
   ExpoUI: { getMaterialColors: () => ({}) },
   ExpoClipboard: { setStringAsync: jest.fn(async () => true) },
-  ExpoWebBrowser: { openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) },
+  ExpoWebBrowser: {
+    openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+    dismissBrowser: jest.fn().mockRejectedValue(new Error('WebBrowserNotOpenException')),
+  },
   ExpoSystemUI: { setBackgroundColorAsync: jest.fn() },
   ExpoLocalization: { getCalendars: jest.fn(() => [{ firstWeekday: 2 as number | null }]) },
   ExpoHaptics: {

@@ -5,7 +5,16 @@ import { isAndroid } from './storage';
 
 jest.mocked(View.prototype.measure).mockImplementation((done) => done(0, 0, 44, 44, 300, 40));
 
-// Only iOS says when a Modal has left the screen.
-Modal.prototype.componentDidUpdate = function (before) {
-  if (!isAndroid && before.visible && !this.props.visible) this.props.onDismiss?.();
+/** iOS presents no Modal while the share sheet, a picker or the in-app browser is open. */
+export const systemModal = { isOpen: false };
+
+Modal.prototype.componentDidMount = function () {
+  this.isPresented = isAndroid || !systemModal.isOpen;
+  if (this.isPresented) this.props.onShow?.();
+};
+
+// Only iOS calls `onDismiss`, and only for a Modal that it presented.
+Modal.prototype.componentDidUpdate = function (previousProps) {
+  const isClosing = previousProps.visible && !this.props.visible;
+  if (!isAndroid && this.isPresented && isClosing) this.props.onDismiss?.();
 };
