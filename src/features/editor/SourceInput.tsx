@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { Platform, TextInput, useWindowDimensions } from 'react-native';
 
 import { space, typography } from '@/theme/tokens';
 import { themedStyles, useTheme } from '@/theme/useTheme';
@@ -32,6 +32,8 @@ function Input({ current, readOnly, onChangeText, onMoveCursor }: Props): ReactE
       ref={input}
       aria-label="Markdown text"
       multiline
+      // On Android, `focus()` can run before the view is attached, and then opens no keyboard.
+      autoFocus={Platform.OS === 'android'}
       defaultValue={text}
       selection={isCursorPlaced ? undefined : { start: cursor, end: cursor }}
       readOnly={readOnly}

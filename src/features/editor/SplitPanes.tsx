@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/theme/tokens';
@@ -21,14 +21,12 @@ export function SplitPanes({ source, preview, startsWithSource }: Props): ReactE
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  // Not animated: Android lays out the input's whole text again for each new height.
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [isSourceFirst, setIsSourceFirst] = useState(startsWithSource);
   const axis = width > height ? 'row' : 'column';
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      style={[styles.pane, { marginBottom: bottom }]}
-    >
+    <View style={[styles.pane, { marginBottom: Math.max(bottom, keyboardHeight) }]}>
       <View style={[styles.panes, { flexDirection: isSourceFirst ? axis : `${axis}-reverse` }]}>
         <View style={[styles.pane, styles.source]}>{source}</View>
         <View style={styles.divider} />
@@ -43,7 +41,7 @@ export function SplitPanes({ source, preview, startsWithSource }: Props): ReactE
           </Pill>
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
