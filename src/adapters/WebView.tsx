@@ -31,6 +31,8 @@ export function WebView(props: WebViewProps): ReactNode {
       textZoom={100}
       decelerationRate={NORMAL_DECELERATION}
       automaticallyAdjustContentInsets={false}
+      // iOS would restore the status bar style of an earlier theme when the keyboard appears.
+      autoManageStatusBarEnabled={false}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
       onRenderProcessGone={onProcessGone}
       onContentProcessDidTerminate={onProcessGone}

@@ -45,6 +45,10 @@ test('the end of its process is reported', async () => {
   expect(handlers.onProcessGone).toHaveBeenCalledTimes(1);
 });
 
+test('the WebView does not manage the status bar', () => {
+  expect(nativeProps().autoManageStatusBarEnabled).toBe(false);
+});
+
 test('the page has no origin and no access to files, and scales its own text', () => {
   const props = nativeProps();
 

@@ -9,6 +9,7 @@ import { parseDrawing } from '@/features/diagram/parseDrawing';
 import { fonts } from '@/theme/tokens';
 
 import { DIAGRAM_TYPES } from '../support/diagrams';
+import { isAndroid } from './fakes/storage';
 
 const AWKWARD = `flowchart TD
   A["Q&A <Row> #quot;it's#quot; &amp;lt;"] e1@--> B[Linked] --> C[خطة البحث] --> D[योजना] --> E[数据 😀]
@@ -76,8 +77,8 @@ describe.each(SOURCES.map((source, index) => [source.split(/\s/)[0], index] as c
   },
 );
 
-test("only scripts that need shaping go to the system's text layout", () => {
+test('`inlineSize` is set only on Android, for scripts that need shaping', () => {
   const spans = nativeViews(drawn.at(-1)!.svg)(/TSpan/);
   const shaped = spans.filter(({ inlineSize }) => inlineSize > 0);
-  expect(shaped.map(({ content }) => content)).toEqual(['خطة البحث', 'योजना']);
+  expect(shaped.map(({ content }) => content)).toEqual(isAndroid ? ['خطة البحث', 'योजना'] : []);
 });

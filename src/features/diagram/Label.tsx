@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Text, TSpan, type TextProps } from 'react-native-svg';
 
 import { fonts } from '@/theme/tokens';
@@ -14,10 +15,12 @@ function fontOf({ fontFamily, fontWeight, fontStyle }: TextProps): TextProps {
 /** A diagram's `text` element, whose only child is its words. */
 export function Label(props: TextProps): ReactElement {
   const { children, inlineSize, fontFamily, fontWeight, fontStyle, ...rest } = props;
+  // iOS shapes text without `inlineSize`, and with it over-releases the font on each redraw.
+  const usesInlineSize = Platform.OS === 'android' && inlineSize !== undefined;
   return (
     <Text {...rest} {...fontOf({ fontFamily, fontWeight, fontStyle })}>
       {/* Native code reads `inlineSize` only from a span whose child is a bare string. */}
-      <TSpan {...(inlineSize !== undefined && { inlineSize })}>{String(children)}</TSpan>
+      <TSpan {...(usesInlineSize && { inlineSize })}>{String(children)}</TSpan>
     </Text>
   );
 }
