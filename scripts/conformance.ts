@@ -19,6 +19,8 @@ const DEPARTURES: Record<string, number[]> = {
   'Declarations and processing instructions are text': [149, 150, 151, 647, 648, 649],
   'Scripts and styles are shown as code': [140, 141, 142, 145, 147],
   'Attributes outside the allowed list are dropped': [122, 123, 124, 134, 139, 635],
+  'A label followed by one word is text': [172, 173],
+  'Excess table cells are kept': [204],
 };
 
 const path = process.argv[2];

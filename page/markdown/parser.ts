@@ -2,11 +2,14 @@ import { Marked, type MarkedExtension, type MarkedOptions } from 'marked';
 import cjkEmphasis from 'marked-cjk-friendly';
 
 import { alerts } from './rules/alerts';
+import { cjkAutolinks } from './rules/cjkAutolinks';
 import { emoji } from './rules/emoji';
+import { excessCells } from './rules/excessCells';
 import { footnotes } from './rules/footnotes';
 import { headingAnchors } from './rules/headingAnchors';
 import { hollowTables } from './rules/hollowTables';
 import { imageAlt } from './rules/imageAlt';
+import { labelledLines } from './rules/labelledLines';
 import { maths } from './rules/maths';
 import { plain } from './rules/plain';
 import { rawHtml } from './rules/rawHtml';
@@ -19,8 +22,11 @@ const rules = {
   rawHtml,
   plain,
   hollowTables,
+  excessCells,
+  labelledLines,
   singleTilde,
   cjkEmphasis: cjkEmphasis(),
+  cjkAutolinks,
   maths,
   footnotes,
   alerts,
@@ -33,9 +39,13 @@ const rules = {
   sourceLines,
 } satisfies Record<string, MarkedExtension>;
 
+const CJK_CHARACTER = /[\u1100-\u11ff\u2e80-\ud7ff\ud840-\ud8bf\uf900-\ufaff\ufe30-\uffee]/;
+
 /** These replace tokenizers for which marked has faster paths, so they join only when needed. */
 const NEEDED_BY = new Map<MarkedExtension, RegExp>([
-  [rules.cjkEmphasis, /[\u1100-\u11ff\u2e80-\ud7ff\ud840-\ud8bf\uf900-\ufaff\ufe30-\uffee]/],
+  [rules.cjkEmphasis, CJK_CHARACTER],
+  [rules.cjkAutolinks, CJK_CHARACTER],
+  [rules.excessCells, /\|/],
   [rules.maths, /\$|\\[([]/],
 ]);
 

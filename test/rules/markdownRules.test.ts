@@ -22,6 +22,11 @@ describe('text never vanishes', () => {
     '<!-- a comment that never ends',
     'wait 2~3 days or ~5 at most~',
     'a mention[^nowhere]',
+    '<details> hides its content',
+    'use <details> to hide it',
+    '<table> is the table name',
+    '[TODO]: fix',
+    '[10:32]: Yes.',
   ])('%s', (text) => expect(shown(text)).toBe(text));
 
   test('Markdown between unknown tags is still Markdown', () => {
@@ -46,6 +51,25 @@ describe('text never vanishes', () => {
   });
 });
 
+test.each([
+  ['| `a | b` | c |', '<td><code>a | b</code></td><td>c</td>'],
+  ['| $P(A|B)$ | c |', '<td><span class="maths">P(A|B)</span></td><td>c</td>'],
+  ['| [[Page|alias]] | c |', '<td>[[Page|alias]]</td><td>c</td>'],
+  ['$5 | $6 | $7', '<td>$5</td><td>$6 | $7</td>'],
+])('a two-column table keeps all the text of the row %j', (row, expectedCells) => {
+  expect(html(`| 1 | 2 |\n|---|---|\n${row}`)).toContain(`<tr>${expectedCells}</tr>`);
+});
+
+test('a link definition still applies after a labelled line', () => {
+  expect(html('[docs]\n\n[TODO]: fix\n[docs]: /docs')).toContain('<a href="/docs">docs</a>');
+});
+
+test('a plain URL ends at CJK punctuation', () => {
+  expect(html('请访问 https://example.com/a，然后点击。')).toBe(
+    '<p>请访问 <a href="https://example.com/a">https://example.com/a</a>，然后点击。</p>',
+  );
+});
+
 describe('maths', () => {
   test.each([
     ['$x$ and $y_1$,', ['x', 'y_1']],
@@ -58,6 +82,9 @@ describe('maths', () => {
     ['*both $a*b$ slanted*', ['a*b']],
     ['设$x$为', ['x']],
     ['$5 buys $n$ seats', ['n']],
+    ['$2 + xy$ and $2 \\log n$', ['2 + xy', '2 \\log n']],
+    ['\\(5\\%\\), \\(1000\\) and \\([0,1]\\)', ['5\\%', '1000', '[0,1]']],
+    ['\\[x+1\\]', ['x+1']],
   ])('%j is maths', (text, expected) => expect(formulas(text)).toEqual(expected));
 
   test.each([
@@ -66,6 +93,10 @@ describe('maths', () => {
     'costs $5 (in $) or ($)',
     '$HOME/$USER and ${a}${b}',
     'rated $$$ or $$',
+    '$20 (about C$ 27) a month',
+    '$5 in the US, 5$ in Quebec',
+    'cheap ($), mid ($$), dear ($$$)',
+    'in "$" or in "US$"',
     '\\$x\\$ and `$y$`',
     'see \\[3\\], \\[a\\_b\\] and \\[WIP\\]',
     '\\[Unreleased\\]',
@@ -94,4 +125,8 @@ test('headings get the anchors that GitHub gives', () => {
 test('front matter shows its values without their syntax', () => {
   const text = '---\ntitle: "A: <b>"\ntags:\n  - one\n  - two\nalso: [x, "y"]\n---\nText';
   expect(shown(text)).toBe('title A: <b> tags one, two also x, yText');
+});
+
+test.each(['Due (date)', 'Done?', '2024', 'शीर्षक'])('%j is a front matter key', (key) => {
+  expect(html(`---\n${key}: value\n---\n`)).toContain(`<dt>${key}</dt>`);
 });

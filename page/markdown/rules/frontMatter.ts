@@ -2,7 +2,7 @@
 import { escapeHtml } from '../html';
 
 const FENCED = /^(---|\+\+\+) *\n(?!\n)([^]{1,8000}?)\n(?:\1|\.\.\.) *(?:\n|$)/;
-const FIELD = /^["']?([\p{L}_$@][\p{L}\d_$@ ./-]{0,60}?)["']? *(?::(?:\s|$)|=)(.*)/u;
+const FIELD = /^["']?([\p{L}\d_$@][^:=]{0,60}?)["']? *(?::(?:\s|$)|=)(.*)/u;
 /** A nested value, a list item, a comment, a TOML table or a closing bracket. */
 const OTHER_LINE = /^(?:$|\s|- |[#[\]}])/;
 

@@ -18,11 +18,22 @@ const INLINE_OPENING = /\$|\\[([]/g;
 
 const TEX_SIGNS = /\\[a-z]{2}|(?<!\\)[=^]|(?<![\\a-z]{2}|\\)_|\w [-+<>/] \w\b|^\s[^]*\S\s+$/i;
 /** Symbols such as x, f(n) and 2k, as opposed to a word, a year or an issue's number. */
-const SHORT_SYMBOLS = /^(?!.*(?:[a-z]{3}|\d{4}|\\))[\w(),.+\-*/<>|'! ]+$/i;
+const SHORT_SYMBOLS = /^(?!.*(?:[a-z]{3}|(?:19|20)\d\d|\\))[\w(),.+\-*/<>|'! ]+$/i;
+/** A TeX escape such as `\%`, an interval such as `[0,1]`, or a sum such as `x+1`. */
+const MATHS_NOTATION = /\\[%{]|^\[[^,]+,[^,]+[\])]$|\b\w\+\w\b/;
+/** What follows a currency sign: closing punctuation, or an amount and then words. */
+const AFTER_CURRENCY_SIGN = /^[)"'”’,;]|^\d\S*\s[^]*?(?:[a-z]{3}|\b(?:in|or|to|vs)\b)/i;
 
 function formula(match: RegExpExecArray | null, display: boolean): Tokens.Generic | undefined {
   const text = (match?.[1] ?? match?.[2])?.trim();
   return match && text ? { type: 'maths', raw: match[0], text, display } : undefined;
+}
+
+/** Rejects the prose between two currency signs, as in "$20 (about C$ 27)". */
+function matchDollarFormula(pattern: RegExp, source: string): RegExpExecArray | null {
+  const match = pattern.exec(source);
+  const content = match?.[1] ?? '';
+  return AFTER_CURRENCY_SIGN.test(content) && !TEX_SIGNS.test(content) ? null : match;
 }
 
 function blockFormula(source: string): Tokens.Generic | undefined {
@@ -38,17 +49,25 @@ function nextBlockFormula(source: string): number | undefined {
 function inlineFormula(source: string, before: string): Tokens.Generic | undefined {
   if (!source.startsWith('$') && !source.startsWith('\\')) return undefined;
   const inWord = /[a-z\d$]/i.test(before);
-  if (source.startsWith('$$') && before !== '$') return formula(DOUBLE_DOLLARS.exec(source), true);
+  if (source.startsWith('$$') && before !== '$') {
+    return formula(matchDollarFormula(DOUBLE_DOLLARS, source), true);
+  }
   if (source.startsWith('$')) {
     if (inWord) return undefined;
-    return formula(DOLLARS_AND_BACKTICKS.exec(source) ?? DOLLARS.exec(source), false);
+    return formula(
+      DOLLARS_AND_BACKTICKS.exec(source) ?? matchDollarFormula(DOLLARS, source),
+      false,
+    );
   }
 
   // Markdown escapes brackets in the same way, so what is between them has to look like maths.
   const display = source.startsWith('\\[');
   const match = (display ? BRACKETS : PARENTHESES).exec(source);
   const inside = match?.[1] ?? '';
-  const isMaths = TEX_SIGNS.test(inside) || (!display && !inWord && SHORT_SYMBOLS.test(inside));
+  const isMaths =
+    TEX_SIGNS.test(inside) ||
+    MATHS_NOTATION.test(inside) ||
+    (!display && !inWord && SHORT_SYMBOLS.test(inside));
   return isMaths ? formula(match, display) : undefined;
 }
 

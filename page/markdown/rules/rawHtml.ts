@@ -11,12 +11,20 @@ const ATTRIBUTE = /([^\s"'=/]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s"']+)))?/g;
 const TAG_ALONE_ON_LINE = /^ {0,3}(<\/?([a-z][\w-]*)(?: [^<>\n]*|\/)?>) *(?:\n|$)/i;
 const PROGRAM = /^\s*<(?:script|style|textarea)\b/i;
 const BARE_OPENING_TAG = /^<([a-z][a-z\d]*)(?: [a-z ]*)?>/i;
-const NEEDS_NO_END = /^(?:br|hr|wbr|li|details)$/i;
+const CLOSED_IMPLICITLY_OR_LATER = /^<(?:br|hr|wbr|li)\b|^<details[^>]*>\s*<summary/i;
+const TAG_BEFORE_WORD = /^ {0,3}<[a-z\d ]+> +\p{L}/iu;
 
 /** `<Table>` is the name of a type, where `<table>` and `<TABLE>` are tags. */
 function isAllowed(name: string): boolean {
   const lower = name.toLowerCase();
   return AUTHOR_TAGS.has(lower) && (name === lower || name === name.toUpperCase());
+}
+
+/** True when `source` starts with a tag that is never closed, as in "Vec<U>" or "pass the <code>". */
+function startsWithUnclosedTag(source: string): boolean {
+  const name = BARE_OPENING_TAG.exec(source)?.[1];
+  if (!name || CLOSED_IMPLICITLY_OR_LATER.test(source)) return false;
+  return !source.includes(`</${name}`);
 }
 
 function allowedAttributes(attributes: string): string {
@@ -63,10 +71,13 @@ export const rawHtml: MarkedExtension = {
     },
   ],
   tokenizer: {
+    html(source) {
+      if (TAG_BEFORE_WORD.test(source) && startsWithUnclosedTag(source.trimStart()))
+        return undefined;
+      return Tokenizer.prototype.html.call(this, source);
+    },
     tag(source) {
-      // In "Vec<U>" or "pass the <code>", a tag that nothing closes is a word.
-      const name = BARE_OPENING_TAG.exec(source)?.[1];
-      if (name && !NEEDS_NO_END.test(name) && !source.includes(`</${name}`)) return undefined;
+      if (startsWithUnclosedTag(source)) return undefined;
       const token = Tokenizer.prototype.tag.call(this, source);
       // Marked would pass the text after <code> or <kbd> through without escaping it.
       this.lexer.state.inRawBlock = false;
