@@ -16,10 +16,11 @@ import { startSidewaysScrolling } from './view/sideways';
 import { onSlot } from './view/slots';
 import { startView } from './view/view';
 import { warmUp } from './warmUp';
-import { startZoom, zoomByStep } from './zoom/zoom';
+import { resetZoom, startZoom, zoomByStep } from './zoom/zoom';
 
 on('appearance', setAppearance);
 on('appearance', watchFigures);
+on('show', resetZoom);
 on('show', ({ text, line, more = false }) => show(text, line, more));
 on('show', endSearch);
 on('update', ({ text }) => update(text));

@@ -8,6 +8,7 @@ import { allowZoomingOut, fitColumn, isColumnWide } from './column';
 const STEPS = [PAGE_ZOOM.min, 0.75, 1, 1.5, 2, 3, PAGE_ZOOM.max];
 /** The page hears of the last scale a little after the fingers lift. */
 const SETTLE_MS = 80;
+const SCALE_TOLERANCE = 0.02;
 
 let isPinching = false;
 let underFingers: Element | Range | null = null;
@@ -61,10 +62,15 @@ async function forceScale(scale: number): Promise<void> {
 
 export function zoomByStep(step: 1 | -1): void {
   stepping = stepping.then(async () => {
-    const beyond = STEPS.filter((scale) => (scale - currentScale()) * step > 0.02);
+    const beyond = STEPS.filter((scale) => (scale - currentScale()) * step > SCALE_TOLERANCE);
     const next = beyond.at(step > 0 ? 0 : -1);
     if (next) await forceScale(next);
   });
+}
+
+/** The WebView is reused, so a new document would inherit the previous one's scale and offset. */
+export function resetZoom(): void {
+  if (Math.abs(currentScale() - 1) > SCALE_TOLERANCE) stepping = forceScale(1);
 }
 
 export function startZoom(): void {

@@ -161,3 +161,15 @@ for (const [name, by] of [
     }
   });
 }
+
+for (const pinchFactor of [0.3, 4]) {
+  test(`a new document opens at 1× after a pinch by ${pinchFactor}`, async ({ page, reader }) => {
+    await reader.show(paragraphs(50));
+    await pinch(page, { ...MIDDLE, by: pinchFactor });
+    await expect.poll(() => scale(page)).not.toBeCloseTo(1, 1);
+
+    await reader.show('# Short');
+    await expectScale(page, 1);
+    await expect.poll(() => onScreen(page.locator('h1'))).toMatchObject({ x: 20, y: 16 });
+  });
+}
