@@ -8,7 +8,7 @@ import { indexed } from '../view/opening';
 import type { Slot } from '../view/Slot';
 import { drawnSlots, drawSlot, index, positionAt, slots } from '../view/slots';
 import { article, boundsOf, viewTop } from '../view/viewport';
-import { markMatches, patternFor, searchableText, unmarkMatches } from './matches';
+import { createSearchPattern, markMatches, searchableText, unmarkMatches } from './matches';
 import { bringIntoView } from './reveal';
 
 /** Match number `nth` of the slot at `position`, both from 0. */
@@ -118,7 +118,7 @@ export function endSearch(): void {
 }
 
 export function find(query: string): void {
-  if (query.trim()) return void run({ pattern: patternFor(query), counts: [] });
+  if (query.trim()) return void run({ pattern: createSearchPattern(query), counts: [] });
   endSearch();
   report();
 }

@@ -23,9 +23,22 @@ export const searchableText = (root: Node): string =>
     .map(({ data }) => data)
     .join('');
 
-/** It ignores case, and where lines happen to be wrapped. */
-export function patternFor(query: string): RegExp {
-  return new RegExp(query.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&').replace(/\s+/g, '\\s+'), 'giu');
+/** Keyboards substitute typographic quotes, and case folding does not map the dotted capital I. */
+const EQUIVALENT_CHARACTERS = [`'‘’`, `"“”`, 'iIİ'];
+
+function createCharacterPattern(character: string): string {
+  if (character === ' ') return '\\s+';
+  const equivalents = EQUIVALENT_CHARACTERS.find((group) => group.includes(character));
+  if (equivalents) return `[${equivalents}]`;
+  const decomposed = character.normalize('NFD');
+  if (decomposed !== character) return `(?:${character}|${decomposed})`;
+  return character.replace(/[\\^$.*+?()[\]{}|/]/, '\\$&');
+}
+
+/** The pattern ignores case, line wrapping, quote style and Unicode normalisation form. */
+export function createSearchPattern(query: string): RegExp {
+  const characters = [...query.normalize('NFC').replace(/\s+/g, ' ')];
+  return new RegExp(characters.map(createCharacterPattern).join(''), 'giu');
 }
 
 export function unmarkMatches(root: Element): void {

@@ -93,3 +93,17 @@ test('find starts from the screen, and ending it leaves the text as it was', asy
   await expect(page.locator('mark')).toHaveCount(0);
   expect(await topOf(heading(page, 'Section 500'))).toBeCloseTo(12, -0.7);
 });
+
+for (const [query, text] of [
+  ["doesn't", 'doesn’t'],
+  ['“so”', '"so"'],
+  ['Café', 'Cafe\u0301'],
+  ['istanbul', 'İstanbul'],
+] as const) {
+  test(`find matches ${query} in ${text}`, async ({ reader }) => {
+    await reader.show(text);
+    const result = reader.next('found');
+    await reader.send({ type: 'find', query });
+    expect((await result).count).toBe(1);
+  });
+}
