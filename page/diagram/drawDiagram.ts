@@ -4,6 +4,7 @@ import type { InitializeConfig } from 'mermaid';
 import { schemes, type Scheme } from '@/theme/tokens';
 
 import { loadBundle } from '../bundles/loadBundle';
+import { removeOverlappingLabels } from './axisLabels';
 import { compactLayout } from './compactLayout';
 import { diagramTheme, finishTheme } from './diagramTheme';
 import { keepReadable } from './keepReadable';
@@ -53,6 +54,7 @@ export async function drawDiagram(source: string, scheme: Scheme): Promise<SVGSV
   });
   const svg = toPicture(drawn.svg);
   finishTheme(svg, scheme);
+  const axisLabels = [...svg.querySelectorAll('.grid .tick text')];
   // An author names classes, and could take those of the page.
   for (const element of [svg, ...svg.querySelectorAll('[class]')]) element.removeAttribute('class');
 
@@ -62,6 +64,9 @@ export async function drawDiagram(source: string, scheme: Scheme): Promise<SVGSV
   svg.setAttribute('direction', 'ltr');
   // Keeps a label's width in step with its box at every scale.
   svg.setAttribute('text-rendering', 'geometricPrecision');
-  offstage(svg, () => keepReadable(svg, schemes[scheme].paper));
+  offstage(svg, () => {
+    removeOverlappingLabels(axisLabels);
+    keepReadable(svg, schemes[scheme].paper);
+  });
   return svg;
 }

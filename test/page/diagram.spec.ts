@@ -191,3 +191,14 @@ test('a full-width diagram starts below the expand icon', async ({ page, reader 
   });
   expect((await svg.boundingBox())!.y).toBeGreaterThanOrEqual(iconBottom);
 });
+
+test('the axis labels of a Gantt chart do not overlap', async ({ page, reader }) => {
+  const svg = await showDiagram(page, reader, 'gantt\n Write :2024-01-01, 120d');
+  const bounds = await svg
+    .locator('text', { hasText: '2024-' })
+    .evaluateAll((labels) => labels.map((label) => label.getBoundingClientRect()));
+
+  const gaps = bounds.slice(1).map(({ left }, index) => left - bounds[index]!.right);
+  expect(gaps.length).toBeGreaterThan(4);
+  expect(Math.min(...gaps)).toBeGreaterThan(0);
+});
