@@ -102,6 +102,17 @@ test('a tick in the preview changes only the draft', async ({ app }) => {
   expect(String(bytes)).toBe('- [ ] Milk\n- [ ] Eggs');
 });
 
+test('toggling a task in the preview keeps the cursor offset', async ({ app, page }) => {
+  await edit(app, '- [ ] Milk\n- [ ] Br');
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('End');
+  await preview(app).getByRole('checkbox').first().click();
+  await expect(input(app)).toHaveValue('- [x] Milk\n- [ ] Br');
+
+  await page.keyboard.type('ead');
+  await expect(input(app)).toHaveValue('- [x] Milk\n- [ ] Bread');
+});
+
 test('Save keeps the byte-order mark and the line ends, and is counted', async ({ app, page }) => {
   await edit(app, '\ufeff# Café\r\n\r\nOpen late.\r\n');
   await page.keyboard.press('End');
@@ -176,6 +187,15 @@ test('an attachment that arrives during an edit asks first', async ({ app }) => 
   await expect(app.article.locator('h1')).toHaveText('New');
 });
 
+test('two attachments during an edit need one answer, and the last one opens', async ({ app }) => {
+  await edit(app, '# Old', '# New');
+  await Promise.all([app.receive('First.md', '# First'), app.receive('Second.md', '# Second')]);
+  await app.answer('Discard');
+
+  await expect(app.article.locator('h1')).toHaveText('Second');
+  await expect(app.dialog).toBeHidden();
+});
+
 test.describe('after a kill', () => {
   test.beforeEach(async ({ app, page }) => {
     await edit(app, '# Old', '# Half a thought');
@@ -192,6 +212,12 @@ test.describe('after a kill', () => {
     await app.tap('Save');
     await expect(app.article.locator('h1')).toHaveText('Half a thought');
     await expect(app.dialog).toBeHidden();
+  });
+
+  test('Delete warns about the draft', async ({ app }) => {
+    await app.answer('Not now');
+    await app.menu('Delete from library');
+    await expect(app.dialog).toContainText('1 file has changes that exist only in the app.');
   });
 
   test('the draft can be discarded', async ({ app }) => {

@@ -41,7 +41,6 @@ export function Editor({ document, start, line }: Props): ReactElement {
       return life.page.send({ ...task, type: 'setTask', checked: !task.checked });
     draft.change(text);
     preview.update();
-    cursor.current = lineStart(text, task.line);
     setTickCount((count) => count + 1);
   });
 

@@ -1,6 +1,6 @@
 import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState } from 'react';
 
 import { goBack, newVisit } from '@/features/shared/navigation';
 import { showFailure } from '@/features/shared/showFailure';
@@ -23,6 +23,8 @@ export function useLeaving(id: string, draft: Draft, currentLine: () => number):
   const [isSaving, setIsSaving] = useState(false);
   // The guard must be down, which takes a render, before the navigation that it would stop.
   const [exit, setExit] = useState<{ go(): void }>();
+  /** The latest navigation that is waiting for the dialog's answer. */
+  const blockedAction = useRef<NavigationAction>(null);
 
   function returnToReader(savedId: string): void {
     router.dismissTo({
@@ -46,8 +48,7 @@ export function useLeaving(id: string, draft: Draft, currentLine: () => number):
     setExit({ go });
   }
 
-  usePreventRemove(draft.isChanged && !exit, async ({ data: { action } }) => {
-    if (isSaving) return;
+  async function confirmExit(action: NavigationAction): Promise<void> {
     const answer = await ask({
       title: 'Save your changes?',
       message: "If you discard them, they can't be brought back.",
@@ -56,10 +57,23 @@ export function useLeaving(id: string, draft: Draft, currentLine: () => number):
         { label: 'Discard', kind: 'danger' },
       ],
     });
-    const carryOn = (): void => navigation.dispatch(action);
-    // An arriving attachment resets the stack. Every other road leads back to this Document.
-    if (answer === 'Save') await saveThen(action.type === 'RESET' ? carryOn : returnToReader);
-    if (answer === 'Discard') await discardThen(carryOn);
+    const latestAction = blockedAction.current ?? action;
+    // An incoming file dismisses the dialog, and its navigation still needs an answer.
+    if (!answer && latestAction !== action) return confirmExit(latestAction);
+    blockedAction.current = null;
+
+    const resumeNavigation = (): void => navigation.dispatch(latestAction);
+    // An incoming file resets the stack. Every other action returns to this Document.
+    const isIncomingFile = latestAction.type === 'RESET';
+    if (answer === 'Save') await saveThen(isIncomingFile ? resumeNavigation : returnToReader);
+    if (answer === 'Discard') await discardThen(resumeNavigation);
+  }
+
+  usePreventRemove(draft.isChanged && !exit, ({ data: { action } }) => {
+    if (isSaving) return;
+    const isDialogOpen = blockedAction.current !== null;
+    blockedAction.current = action;
+    if (!isDialogOpen) void confirmExit(action);
   });
 
   useEffect(() => exit?.go(), [exit]);

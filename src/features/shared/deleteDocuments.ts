@@ -15,7 +15,7 @@ export async function deleteDocuments(
   const files = counted(documents.length, 'file');
   const answer = await ask({
     title: `Delete ${files}?`,
-    message: consequences(documents),
+    message: describeDeletion(documents.length, await countLocallyChanged(library, documents)),
     answers: [{ label: 'Delete', kind: 'danger' }],
   });
   if (!answer) return false;
@@ -29,13 +29,26 @@ export async function deleteDocuments(
   }
 }
 
-function consequences(documents: readonly DocumentRecord[]): string {
+/** Counts the Documents with saved changes or a draft that their original does not have. */
+async function countLocallyChanged(
+  library: Library,
+  documents: readonly DocumentRecord[],
+): Promise<number> {
+  const changes = await Promise.all(
+    documents.map(
+      (document) =>
+        hasChangesOnlyInApp(document) || library.drafts.read(document.id).catch(() => null),
+    ),
+  );
+  return changes.filter(Boolean).length;
+}
+
+function describeDeletion(documentCount: number, changedCount: number): string {
   const originals =
-    documents.length === 1
+    documentCount === 1
       ? "This removes the app's copy. The original stays where it is."
       : "This removes the app's copies. The originals stay where they are.";
-  const changed = documents.filter(hasChangesOnlyInApp).length;
-  if (changed === 0) return originals;
-  const subject = `${counted(changed, 'file')} ${changed === 1 ? 'has' : 'have'}`;
+  if (changedCount === 0) return originals;
+  const subject = `${counted(changedCount, 'file')} ${changedCount === 1 ? 'has' : 'have'}`;
   return `${originals}\n\n${subject} changes that exist only in the app. They will be lost.`;
 }
