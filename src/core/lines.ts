@@ -53,3 +53,7 @@ export function setTaskBox(text: string, line: number, checked: boolean): string
   if ((text[mark] !== ' ') === checked) return text;
   return text.slice(0, mark) + (checked ? 'x' : ' ') + text.slice(mark + 1);
 }
+
+export function isTaskChecked(text: string, line: number): boolean {
+  return setTaskBox(text, line, true) === text;
+}

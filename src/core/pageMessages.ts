@@ -62,7 +62,9 @@ export type FromPage =
   | { type: 'found'; count: number; current: number }
   | { type: 'printProgress'; job: number; progress: PrintProgress }
   | { type: 'printReady'; job: number; html: string }
-  | { type: 'printFailed'; job: number };
+  | { type: 'printFailed'; job: number }
+  /** Emitted by the app on the page's behalf, when the WebView's process has died. */
+  | { type: 'terminated' };
 
 export type PageEvent<Type extends FromPage['type']> = Extract<FromPage, { type: Type }>;
 

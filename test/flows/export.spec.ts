@@ -78,6 +78,17 @@ test("an export outlives the page's process, and is whole", async ({ app, page }
   expect((await readPdf(bytes)).pages[0]!.text).toContain('Chapter 2');
 });
 
+test('an export can be retried after the WebView dies while drawing', async ({ app, page }) => {
+  await app.open('Design', `# Design\n\n${fenced('flowchart TD\n A --> B').repeat(150)}`);
+  await app.menu('Export PDF');
+  await expect(app.text('Drawing diagram')).toBeVisible();
+  await page.evaluate(() => window.phone.killWebViews());
+  await expect(app.article.locator('h1')).toBeAttached();
+
+  const { bytes } = await app.shared(() => app.tap('Try again'));
+  expect((await readPdf(bytes)).pages[0]!.text).toContain('Design');
+});
+
 test('the dev server prints for the app alone', async ({ request, baseURL }) => {
   const status = async (headers: Record<string, string>) =>
     (await request.post('/dev/print', { data: '<p>Hello</p>', headers })).status();

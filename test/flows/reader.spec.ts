@@ -53,6 +53,19 @@ test('a tick that cannot be stored changes back, with an error', async ({ app })
   await expect(box).not.toBeChecked();
 });
 
+test('two failed toggles of one task restore its stored state', async ({ app, page }) => {
+  await app.open('Launch', TASKS);
+  const checkbox = app.article.getByRole('checkbox').first();
+  await app.setFault('recordWrite', 'hang');
+  await checkbox.dblclick();
+  await app.setFault('recordWrite', 'fail');
+
+  await expect(app.text("Couldn't save the change").first()).toBeVisible();
+  // The checkbox already has the expected state, so only elapsed time shows that it stays.
+  await page.waitForTimeout(500);
+  await expect(checkbox).not.toBeChecked();
+});
+
 test('a flowchart, a sequence and an ER diagram draw inline (check 4)', async ({ app }) => {
   await app.open(
     'Design',
@@ -191,12 +204,22 @@ test("after the WebView's process dies, the place and the ticks are back", async
   await expect(app.article.getByRole('checkbox')).toBeChecked();
 });
 
-test('a page that keeps dying is not restarted for ever', async ({ app, page }) => {
+async function reachCrashLimit(app: App) {
   await app.open('Heavy');
-  for (let death = 0; death < 3; death++) {
+  for (let crashCount = 0; crashCount < 3; crashCount++) {
     await expect(app.article.locator('h1')).toBeVisible();
-    await page.evaluate(() => window.phone.killWebViews());
+    await app.page.evaluate(() => window.phone.killWebViews());
   }
+}
+
+test('the crash limit does not carry over to the next attachment', async ({ app }) => {
+  await reachCrashLimit(app);
+  await app.open('Next');
+  await expect(app.article.locator('h1')).toHaveText('Next');
+});
+
+test('at the crash limit, the page restarts only on request', async ({ app }) => {
+  await reachCrashLimit(app);
   await app.tap('Try again');
   await expect(app.article.locator('h1')).toHaveText('Heavy');
 });

@@ -22,7 +22,7 @@ const FAILED = "Couldn't create the PDF. Try again.";
 const STARTING: ExportProgress = { stage: 'text', done: 0, total: 1 };
 
 /** Makes the PDF while it is open, and hands it to the share sheet once it has closed. */
-export function ExportSheet({ overlay, document, page }: ExportSheetProps): ReactElement {
+export function ExportSheet({ overlay, document, getPage }: ExportSheetProps): ReactElement {
   const { printer, sharing, diagnostics } = useServices();
   const [state, setState] = useState<ExportProgress | 'failed'>(STARTING);
   const pdf = useRef<Uint8Array>(null);
@@ -39,7 +39,7 @@ export function ExportSheet({ overlay, document, page }: ExportSheetProps): Reac
   useEffect(() => {
     if (!isWorking) return;
     const work = new AbortController();
-    makePdf({ page, printer, title, signal: work.signal, onProgress: setState }).then(
+    makePdf({ page: getPage(), printer, title, signal: work.signal, onProgress: setState }).then(
       (bytes) => onMade(bytes),
       (error: unknown) => {
         if (work.signal.aborted) return;
@@ -49,7 +49,7 @@ export function ExportSheet({ overlay, document, page }: ExportSheetProps): Reac
       },
     );
     return () => work.abort();
-  }, [diagnostics, isWorking, page, printer, title]);
+  }, [diagnostics, getPage, isWorking, printer, title]);
 
   function cancel(): void {
     pdf.current = null;

@@ -42,6 +42,9 @@ async function requestHtml(request: PdfRequest): Promise<string> {
         }),
         page.on('printReady', (event) => event.job === job && resolve(event.html)),
         page.on('printFailed', (event) => event.job === job && fail('The page failed to print.')),
+        page.on('terminated', () =>
+          fail(`The WebView process terminated during print job ${job}.`),
+        ),
       ];
       signal.addEventListener('abort', () => fail('The export was cancelled.'));
       expectWord();

@@ -10,7 +10,6 @@ import type { ExportSheetProps } from '@/features/shared/exportSheet';
 import { Gone } from '@/features/shared/Gone';
 import { openEditor, type ReaderParams } from '@/features/shared/navigation';
 import { PageView } from '@/features/shared/page/PageView';
-import { usePage } from '@/features/shared/page/usePage';
 import { useDocument, useLibrary } from '@/features/shared/useLibrary';
 import { themedStyles } from '@/theme/useTheme';
 import type { Action } from '@/ui/ActionList';
@@ -23,6 +22,7 @@ import { FindBar } from './FindBar';
 import { PageCover } from './PageCover';
 import { ReaderBar } from './ReaderBar';
 import { ReaderHeader } from './ReaderHeader';
+import { useReaderPage } from './useReaderPage';
 import { useReading } from './useReading';
 import { useTicks } from './useTicks';
 
@@ -38,7 +38,7 @@ export function ReaderScreen({ ExportSheet }: Props): ReactElement {
   const document = useDocument(params.id);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const life = usePage();
+  const { life, getPage } = useReaderPage(params.id);
   const { page } = life;
   const reading = useReading(page, params);
   const isShown = reading.state.status === 'shown';
@@ -58,7 +58,9 @@ export function ReaderScreen({ ExportSheet }: Props): ReactElement {
         label: 'Export PDF',
         glyph: FileDown,
         onPress: () =>
-          present((overlay) => <ExportSheet overlay={overlay} document={shown} page={page} />),
+          present((overlay) => (
+            <ExportSheet overlay={overlay} document={shown} getPage={getPage} />
+          )),
       },
     ];
     return [...(isShown ? textActions : []), ...documentActions(library, shown)];

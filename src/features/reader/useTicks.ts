@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { isTaskChecked } from '@/core/lines';
 import type { Page } from '@/features/shared/page/Page';
 import { showFailure } from '@/features/shared/showFailure';
 import { showSaved } from '@/features/shared/showSaved';
@@ -28,7 +29,12 @@ export function useTicks(page: Page, id: string | undefined, reload: () => void)
         if (isStillShown) onStale();
       } catch (error) {
         showFailure(error);
-        if (isStillShown) page.send({ type: 'setTask', line, checked: !checked });
+        // After two failed toggles of one task, `!checked` is not the stored state.
+        const storedChecked = await library.contents.read(id).then(
+          ({ text }) => isTaskChecked(text, line),
+          () => !checked,
+        );
+        if (isStillShown) page.send({ type: 'setTask', line, checked: storedChecked });
       }
     });
     return () => {

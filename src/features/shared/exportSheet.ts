@@ -6,5 +6,6 @@ import type { Overlay } from '@/ui/overlays';
 export interface ExportSheetProps {
   overlay: Overlay;
   document: DocumentRecord;
-  page: PageChannel;
+  /** Returns the current page, which is replaced when the WebView's process dies. */
+  getPage(): PageChannel;
 }

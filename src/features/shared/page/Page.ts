@@ -24,8 +24,12 @@ export class Page implements PageChannel {
     if (event.type === 'ready') this.sendWaiting();
     if (event.type === 'painted') this.sendRest();
     if (event.type === 'needBundle') this.view?.injectJavaScript(BUNDLES[event.bundle]());
-    for (const listener of [...this.listeners]) listener(event);
+    this.emit(event);
   };
+
+  emit(event: FromPage): void {
+    for (const listener of [...this.listeners]) listener(event);
+  }
 
   show(text: string, line: number): void {
     const more = line <= 1 && text.length > 2 * HEAD_LENGTH;

@@ -30,7 +30,10 @@ export function usePage(): PageLife {
     page,
     number,
     hasGivenUp: deaths.length >= MAX_DEATHS,
-    onDeath: () => restart([...deaths.filter((time) => Date.now() - time < MINUTE_MS), Date.now()]),
+    onDeath() {
+      page.emit({ type: 'terminated' });
+      restart([...deaths.filter((time) => Date.now() - time < MINUTE_MS), Date.now()]);
+    },
     retry: () => restart([]),
   };
 }
