@@ -52,12 +52,12 @@ export function addPinch(frame: HTMLIFrameElement): void {
   };
 
   // The page resets its zoom through the viewport meta tag, which an iframe ignores.
-  const resetOnShow = ({ data }: MessageEvent<string>): void => {
+  const resetZoomOnShow = ({ data }: MessageEvent<string>): void => {
     const isNewDocument = data.startsWith('{"type":"show"');
     if (isNewDocument && scale !== 1) zoomBy(1 / scale, { clientX: 0, clientY: 0 });
   };
 
-  page.document.addEventListener('message', resetOnShow as EventListener);
+  page.document.addEventListener('message', resetZoomOnShow as EventListener);
   page.addEventListener('touchstart', onTouch, { passive: false });
   page.addEventListener('touchmove', onTouch, { passive: false });
   page.addEventListener('wheel', onWheel, { passive: false });

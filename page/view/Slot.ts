@@ -3,7 +3,7 @@ import { create, reconcileChildren } from '../dom';
 import type { DocumentIndex, PlacedSlice } from '../slicing/DocumentIndex';
 import { renderSlice } from '../slicing/renderSlice';
 import { estimateHeight } from './estimateHeight';
-import { forgetBlock, rememberBlocks, Spares } from './Spares';
+import { forgetBlock, rememberBlocks, BlockCache } from './BlockCache';
 import { boundsOf } from './viewport';
 
 /** A place where both the source line and the height on the page are known. */
@@ -28,16 +28,16 @@ export class Slot {
   }
 
   /** False when it is drawn already, and would come out the same. */
-  draw(index: DocumentIndex, spares = new Spares([this.element])): boolean {
+  draw(index: DocumentIndex, blockCache = new BlockCache([this.element])): boolean {
     const html = renderSlice(this.slice, index);
     if (html === this.html) return false;
     this.html = html;
 
     const drawn = drawSlice(this.slice, index, html);
     rememberBlocks(drawn);
-    const blocks = [...drawn.childNodes].map((block) => spares.reuseBlock(block));
+    const blocks = [...drawn.childNodes].map((block) => blockCache.reuseBlock(block));
     reconcileChildren(this.element, blocks);
-    spares.restoreState(this.element);
+    blockCache.restoreState(this.element);
     this.element.style.height = '';
     for (const details of this.details()) details.open = this.unfolded.shift() ?? details.open;
     return true;

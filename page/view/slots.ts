@@ -1,7 +1,7 @@
 // The slots on the page, one for each slice of the document that is shown.
 import { DocumentIndex, type PlacedSlice } from '../slicing/DocumentIndex';
 import { Slot } from './Slot';
-import { Spares } from './Spares';
+import { BlockCache } from './BlockCache';
 import { article, boundsOf } from './viewport';
 
 type SlotListener = (slot: Slot) => void;
@@ -24,8 +24,8 @@ function announce(event: keyof typeof listeners, slot: Slot): void {
 
 export const drawnSlots = (): Slot[] => slots.filter(({ isDrawn }) => isDrawn);
 
-export function drawSlot(slot: Slot, spares?: Spares): void {
-  if (slot.draw(index, spares)) announce('drawn', slot);
+export function drawSlot(slot: Slot, blockCache?: BlockCache): void {
+  if (slot.draw(index, blockCache)) announce('drawn', slot);
 }
 
 export function emptySlot(slot: Slot): void {
@@ -100,9 +100,9 @@ export function changeTo(next: DocumentIndex, nearLine: number): void {
   for (const { element } of added) article.insertBefore(element, following[0]?.element ?? null);
   if (replaced.length === 0) return;
 
-  const spares = new Spares(replaced.map(({ element }) => element));
+  const blockCache = new BlockCache(replaced.map(({ element }) => element));
   const count = Math.min(replaced.length + 1, MOST_REDRAWN);
   const centred = next.positionOfLine(nearLine) - head - (count >> 1);
   const first = Math.max(0, Math.min(centred, added.length - count));
-  for (const slot of added.slice(first, first + count)) drawSlot(slot, spares);
+  for (const slot of added.slice(first, first + count)) drawSlot(slot, blockCache);
 }

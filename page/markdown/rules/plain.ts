@@ -6,5 +6,5 @@ import { plainHtml } from '../html';
 export const plainToken = (raw: string): Token => ({ type: 'plain', raw });
 
 export const plain: MarkedExtension = {
-  extensions: [{ name: 'plain', renderer: ({ raw }) => plainHtml(raw) }],
+  extensions: [{ name: 'plain', renderer: ({ raw }) => plainHtml(raw.trimEnd()) }],
 };

@@ -25,9 +25,9 @@ interface Props {
 
 export function Editor({ document, start, line }: Props): ReactElement {
   const editorOnTop = useLibraryState((state) => state.settings.editorOnTop);
-  const life = usePage();
+  const lifecycle = usePage();
   const draft = useDraft(document.id, start);
-  const preview = usePreview(life.page, draft.text, line);
+  const preview = usePreview(lifecycle.page, draft.text, line);
   const { isSaving, save } = useLeaving(document.id, draft, preview.currentLine);
 
   const [startOffset] = useState(() => Math.max(0, lineStart(draft.text(), Math.floor(line))));
@@ -35,10 +35,10 @@ export function Editor({ document, start, line }: Props): ReactElement {
   const [tickCount, setTickCount] = useState(0);
 
   // The input keeps its own text, so a tick in the preview has to give it a fresh start.
-  usePageEvent(life.page, 'taskToggle', (task) => {
+  usePageEvent(lifecycle.page, 'taskToggle', (task) => {
     const text = setTaskBox(draft.text(), task.line, task.checked);
     if (text === null || !preview.isCurrent())
-      return life.page.send({ ...task, type: 'setTask', checked: !task.checked });
+      return lifecycle.page.send({ ...task, type: 'setTask', checked: !task.checked });
     draft.change(text);
     preview.update();
     setTickCount((count) => count + 1);
@@ -78,7 +78,7 @@ export function Editor({ document, start, line }: Props): ReactElement {
         }
         preview={
           <PageView
-            life={life}
+            lifecycle={lifecycle}
             label="Preview"
             documentName={document.displayName}
             bottomInset={space.xl}

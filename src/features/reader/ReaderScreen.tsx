@@ -38,14 +38,14 @@ export function ReaderScreen({ ExportSheet }: Props): ReactElement {
   const document = useDocument(params.id);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { life, getPage } = useReaderPage(params.id);
-  const { page } = life;
+  const { lifecycle, getPage } = useReaderPage(params.id);
+  const { page } = lifecycle;
   const reading = useReading(page, params);
   const isShown = reading.state.status === 'shown';
   useTicks(page, params.id, reading.reload);
 
   // A search ends with the text or the page that it was made in.
-  const showing = `${params.id} ${params.visit} ${life.number}`;
+  const showing = `${params.id} ${params.visit} ${lifecycle.generation}`;
   const [findingIn, setFindingIn] = useState<string>();
   const isFinding = findingIn === showing;
 
@@ -79,7 +79,7 @@ export function ReaderScreen({ ExportSheet }: Props): ReactElement {
       )}
       <View style={styles.page}>
         <PageView
-          life={life}
+          lifecycle={lifecycle}
           label="Document"
           documentName={document?.displayName ?? ''}
           bottomInset={insets.bottom + FLOATING_BAR_ROOM}

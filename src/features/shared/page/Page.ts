@@ -24,10 +24,10 @@ export class Page implements PageChannel {
     if (event.type === 'ready') this.sendWaiting();
     if (event.type === 'painted') this.sendRest();
     if (event.type === 'needBundle') this.view?.injectJavaScript(BUNDLES[event.bundle]());
-    this.emit(event);
+    this.emitEvent(event);
   };
 
-  emit(event: FromPage): void {
+  emitEvent(event: FromPage): void {
     for (const listener of [...this.listeners]) listener(event);
   }
 

@@ -7,11 +7,11 @@ import { useServices } from '@/services';
 import { useTheme } from '@/theme/useTheme';
 import { EmptyState } from '@/ui/EmptyState';
 
-import type { PageLife } from './usePage';
+import type { PageLifecycle } from './usePage';
 import { usePageRequests } from './usePageRequests';
 
 interface Props {
-  life: PageLife;
+  lifecycle: PageLifecycle;
   label: string;
   documentName: string;
   /** Room to leave under the last line. */
@@ -19,37 +19,37 @@ interface Props {
 }
 
 /** The document page, for the Reader and the editor's preview alike. */
-export function PageView({ life, label, documentName, bottomInset }: Props): ReactElement {
+export function PageView({ lifecycle, label, documentName, bottomInset }: Props): ReactElement {
   const { WebView } = useServices();
   const { scheme, colors } = useTheme();
   const textScale = useWindowDimensions().fontScale;
-  const { page } = life;
+  const { page } = lifecycle;
 
   usePageRequests(page, documentName);
   useLayoutEffect(() => {
     page.send({ type: 'appearance', scheme, textScale, bottomInset });
   }, [bottomInset, page, scheme, textScale]);
 
-  if (life.hasGivenUp) {
+  if (lifecycle.hasReachedCrashLimit) {
     return (
       <EmptyState
         glyph={TriangleAlert}
         tone="amber"
         title="Couldn't show this file"
         hint="The phone may be short of memory. Close other apps and try again."
-        action={{ label: 'Try again', onPress: life.retry }}
+        action={{ label: 'Try again', onPress: lifecycle.restartPage }}
       />
     );
   }
   return (
     <WebView
-      key={life.number}
+      key={lifecycle.generation}
       ref={(view) => page.attach(view)}
       html={html}
       label={label}
       background={colors.paper}
       onMessage={page.receive}
-      onProcessGone={life.onDeath}
+      onProcessGone={lifecycle.handleCrash}
     />
   );
 }

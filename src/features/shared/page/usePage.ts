@@ -4,37 +4,38 @@ import type { FromPage, PageChannel, PageEvent } from '@/core/pageMessages';
 
 import { Page } from './Page';
 
-/** After this many deaths within a minute, the document itself is the likely cause. */
-const MAX_DEATHS = 3;
-const MINUTE_MS = 60_000;
+/** After this many crashes within `CRASH_WINDOW_MS`, the document itself is the likely cause. */
+const MAX_CRASH_COUNT = 3;
+const CRASH_WINDOW_MS = 60_000;
 
-export interface PageLife {
-  /** A new one after each death, so effects that depend on it send their state again. */
+export interface PageLifecycle {
+  /** Replaced after each crash, so effects that depend on it send their state again. */
   page: Page;
-  /** Counts the lives. */
-  number: number;
-  hasGivenUp: boolean;
-  onDeath(): void;
-  retry(): void;
+  /** Incremented whenever `page` is replaced. */
+  generation: number;
+  hasReachedCrashLimit: boolean;
+  handleCrash(): void;
+  restartPage(): void;
 }
 
-export function usePage(): PageLife {
-  const [{ page, number, deaths }, setLife] = useState(() => ({
+export function usePage(): PageLifecycle {
+  const [{ page, generation, crashTimes }, setState] = useState(() => ({
     page: new Page(),
-    number: 1,
-    deaths: [] as number[],
+    generation: 1,
+    crashTimes: [] as number[],
   }));
-  const restart = (recentDeaths: number[]): void =>
-    setLife({ page: new Page(), number: number + 1, deaths: recentDeaths });
+  const replacePage = (nextCrashTimes: number[]): void =>
+    setState({ page: new Page(), generation: generation + 1, crashTimes: nextCrashTimes });
   return {
     page,
-    number,
-    hasGivenUp: deaths.length >= MAX_DEATHS,
-    onDeath() {
-      page.emit({ type: 'terminated' });
-      restart([...deaths.filter((time) => Date.now() - time < MINUTE_MS), Date.now()]);
+    generation,
+    hasReachedCrashLimit: crashTimes.length >= MAX_CRASH_COUNT,
+    handleCrash() {
+      page.emitEvent({ type: 'terminated' });
+      const now = Date.now();
+      replacePage([...crashTimes.filter((time) => now - time < CRASH_WINDOW_MS), now]);
     },
-    retry: () => restart([]),
+    restartPage: () => replacePage([]),
   };
 }
 

@@ -20,7 +20,7 @@ export function forgetBlock(block: Element): void {
 }
 
 /** The blocks of slices that an edit replaced. Those it did not touch go back, just as they were. */
-export class Spares {
+export class BlockCache {
   private readonly blocks = new Map<string | undefined, Element[]>();
   private readonly figures: HTMLElement[];
   private readonly details: HTMLDetailsElement[];
