@@ -15,6 +15,7 @@ let line = 1;
 /** The page is not scrolled to `line`, because it was hidden or had nothing to scroll. */
 let isAdrift = false;
 let isPaused = true;
+let isPrerenderEnabled = true;
 let travelled = 0;
 let reported = { line, readingDown: false };
 let frame = 0;
@@ -61,7 +62,7 @@ function refresh(): void {
   frame = 0;
   if (isPaused || !keepPlace()) return;
   noteScrolling();
-  if (fillAhead()) refreshSoon();
+  if (isPrerenderEnabled && fillAhead()) refreshSoon();
   reportTimer ||= setTimeout(report, REPORT_EVERY_MS);
 }
 
@@ -106,6 +107,12 @@ export function pauseView(startLine: number): void {
 
 export function resumeView(): void {
   isPaused = false;
+  refreshSoon();
+}
+
+/** While disabled, only the slices that intersect the viewport are rendered. */
+export function setPrerenderEnabled(isEnabled: boolean): void {
+  isPrerenderEnabled = isEnabled;
   refreshSoon();
 }
 

@@ -3,6 +3,7 @@
 import { PAGE_ZOOM } from '@/core/webView';
 
 import { afterPaint } from '../schedule';
+import { setPrerenderEnabled } from '../view/view';
 import { allowZoomingOut, fitColumn, isColumnWide } from './column';
 
 const STEPS = [PAGE_ZOOM.min, 0.75, 1, 1.5, 2, 3, PAGE_ZOOM.max];
@@ -31,12 +32,15 @@ function settleSoon(): void {
     const isStillDrawn = Boolean(underFingers?.getClientRects().length);
     fitColumn(currentScale(), isStillDrawn ? underFingers : null);
     underFingers = null;
+    setPrerenderEnabled(true);
   }, SETTLE_MS);
 }
 
 function countFingers({ touches: [one, other] }: TouchEvent): void {
   if (one && other && !isPinching) {
     isPinching = true;
+    // Zooming out brings more slices into range, and rendering each one drops a frame.
+    setPrerenderEnabled(false);
     underFingers = contentAt((one.clientX + other.clientX) / 2, (one.clientY + other.clientY) / 2);
     allowZoomingOut((one.pageY + other.pageY) / 2);
   } else if (!one && isPinching) {
