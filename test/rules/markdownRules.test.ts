@@ -93,6 +93,7 @@ describe('maths', () => {
     'costs $5 (in $) or ($)',
     '$HOME/$USER and ${a}${b}',
     'rated $$$ or $$',
+    'published \\(1843\\), on the default port \\(8080\\)',
     '$20 (about C$ 27) a month',
     '$5 in the US, 5$ in Quebec',
     'cheap ($), mid ($$), dear ($$$)',

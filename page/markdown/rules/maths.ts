@@ -17,8 +17,8 @@ const BRACKETS = /^\\\[((?:[^`\\]|\\[^[\]]){1,4000})\\\]/;
 const INLINE_OPENING = /\$|\\[([]/g;
 
 const TEX_SIGNS = /\\[a-z]{2}|(?<!\\)[=^]|(?<![\\a-z]{2}|\\)_|\w [-+<>/] \w\b|^\s[^]*\S\s+$/i;
-/** Symbols such as x, f(n) and 2k, as opposed to a word, a year or an issue's number. */
-const SHORT_SYMBOLS = /^(?!.*(?:[a-z]{3}|(?:19|20)\d\d|\\))[\w(),.+\-*/<>|'! ]+$/i;
+/** Symbols such as x, f(n), 2k and 1000, as opposed to a word, a year or an issue's number. */
+const SHORT_SYMBOLS = /^(?!.*(?:[a-z]{3}|(?![01]000)\d{4}|\\))[\w(),.+\-*/<>|'! ]+$/i;
 /** A TeX escape such as `\%`, an interval such as `[0,1]`, or a sum such as `x+1`. */
 const MATHS_NOTATION = /\\[%{]|^\[[^,]+,[^,]+[\])]$|\b\w\+\w\b/;
 /** What follows a currency sign: closing punctuation, or an amount and then words. */
